@@ -1,0 +1,297 @@
+# Model-written.
+subject: english
+strands:
+- name: Reading
+  topics:
+  - id: general
+    name: English
+    stages: [eyfs, ks1, ks2, ks3, ks4]
+    involves: ['English covers reading, writing, speaking and listening, with each skill supporting the growth of the others.', 'Work in English
+        builds accuracy with words, sentences and whole texts, both on the page and aloud.', 'Regular literacy practice brings together vocabulary,
+        spelling, grammar and the understanding of what is read.']
+    terms: english, literacy, english language, english literature, english lit, eng lang, eng lit, language arts, functional skills english,
+      mr bruff, york notes, sparknotes, litcharts, seneca english, cgp english, bond english, verbal reasoning, brave writer, english tutor, literacy
+      shed, pobble, night zookeeper, doodle english, readiwriter, ixl english, edexcel english, aqa english, writing with ease, world book day,
+      hay festival, seven stories, story museum, literature festival
+    weak: language, word, workbook, paper 1, tutor
+  - id: phonics
+    name: phonics
+    stages: [eyfs, ks1]
+    involves: ['Phonics links letters with the sounds they stand for, so that unfamiliar words can be sounded out.', Decoding a word means saying
+        each sound in turn and then blending those sounds together smoothly., Knowing how letters combine to make sounds is the groundwork for
+        both early reading and spelling.]
+    terms: phonics, phoneme, grapheme, digraph, trigraph, split digraph, magic e, cvc, cvcc, sound out, sounding it out, letter sound, initial
+      sound, alphablocks, jolly phonics, read write inc, rwi, little wandle, teach your monster to read, reading eggs, hooked on phonics, fred
+      talk, alien word, nonsense word, tricky word, sight word, high frequency word, red word, sound button, toe by toe, alphabet, vowel, consonant,
+      magnetic letter, i spy, geraldine giraffe, speed sound, dancing bears, 100 easy lessons, satpin
+    weak: blend, segment, decode, letter, sound, flashcard, abc
+  - id: reading-aloud
+    name: reading aloud
+    stages: [eyfs, ks1, ks2]
+    involves: ['Reading aloud calls for accurate word recognition, a steady pace and attention to the punctuation.', 'Fluent reading comes from
+        rereading familiar text, noticing slips and going back to correct them.', Expression in reading depends on understanding a sentence well
+        enough to know which words need stress.]
+    terms: read aloud, read to me, reading to me, read out loud, early reader, reading book, biff and chip, kipper, oxford reading tree, oxford
+      owl, songbirds, bob books, big cat, book band, peter and jane, usborne first reading, reading chest, bug club, decodable, reading age, read
+      to grandma, read to his sister, read to her brother, paired reading, reading fluency, read a page, read the sign, read the menu, coloured
+      overlay, barrington stoke, dr seuss, cat in the hat, frog and toad, elephant and piggie, project x
+    weak: read, fluency, expression, page, reader, dyslexia
+  - id: picture-books
+    name: sharing picture books
+    stages: [eyfs, ks1]
+    involves: ['Sharing picture books involves listening closely, following the illustrations and joining in with repeated phrases.', 'Picture
+        books introduce characters, story patterns and new words through text and images working together.', Talking about a shared story helps
+        with recalling events and guessing what might happen next.]
+    terms: picture book, bedtime story, storytime, story time, story sack, gruffalo, julia donaldson, room on the broom, stick man, zog, snail
+      and the whale, bear hunt, tiger who came to tea, mog, elmer, owl babies, dear zoo, hairy maclary, supertato, oliver jeffers, where the wild
+      things are, peter rabbit, beatrix potter, winnie the pooh, mr men, shirley hughes, ahlberg, jolly postman, oi frog, lift the flap, board
+      book, bookstart, meg and mog, percy the park keeper, charlie and lola
+    weak: story, book, illustration, yoto, tonies
+  - id: reading-for-pleasure
+    name: reading for pleasure
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['Reading whole books builds stamina, widens vocabulary and brings familiarity with different authors and genres.', Choosing and
+        following a longer story means keeping track of characters and events across many chapters., 'Wide reading gives a basis for comparing
+        books, forming preferences and recommending titles to other people.']
+    terms: chapter book, novel, audiobook, audible, borrowbox, kindle, library book, summer reading challenge, graphic novel, harry potter, roald
+      dahl, matilda, bfg, narnia, the hobbit, percy jackson, dog man, wimpy kid, tom gates, famous five, enid blyton, faraway tree, morpurgo,
+      jacqueline wilson, david walliams, beast quest, rainbow magic, isadora moon, alex rider, hunger games, northern lights, charlotte's web,
+      secret garden, bunny vs monkey, beano, phoenix comic, warrior cats, skandar, katherine rundell, terry pratchett, paddington, horrid henry,
+      worst witch, swallows and amazons, waterstones, bookworm, independent reading
+    weak: library, chapter, book, read, comic, manga, series, author, fiction
+  - id: comprehension
+    name: reading comprehension
+    stages: [ks1, ks2, ks3]
+    involves: ['Comprehension involves finding information in a text, summarising it and reading between the lines for meaning.', 'Making inferences
+        means using clues in the wording to work out feelings, motives and likely outcomes.', Answering questions about a passage calls for careful
+        rereading and pointing to evidence in the text.]
+    terms: comprehension, inference, infer, read between the lines, retrieval question, vipers, book club, book review, book report, blurb, main
+      character, character's feelings, character's motive, predict the ending, plot twist, summarise the chapter, narration, guided reading, reading
+      journal, evidence from the text, main idea, readtheory, cloze, protagonist, antagonist, compare the book and film, moral of the story, questions
+      on the passage, character profile, story summary, reading response, villain's motive
+    weak: predict, summarise, passage, character, plot, ending, text, extract
+  - id: traditional-tales
+    name: traditional tales
+    stages: [eyfs, ks1, ks2]
+    involves: ['Traditional tales share patterns such as repeated events, tests of character and a moral at the end.', Retelling a familiar tale
+        involves putting events in order and using the language of stories., 'Fairy tales, fables and legends show how the same story can change
+        from one teller to another.']
+    terms: fairy tale, fairytale, traditional tale, folk tale, fable, aesop, goldilocks, three little pigs, little red riding hood, gingerbread
+      man, billy goats gruff, jack and the beanstalk, cinderella, rapunzel, hansel and gretel, rumpelstiltskin, little red hen, enormous turnip,
+      ugly duckling, grimm, hans christian andersen, anansi, arabian nights, just so stories, hare and the tortoise, boy who cried wolf, once
+      upon a time, retell, story map, story stones, storyteller, storytelling, pied piper, big bad wolf
+    weak: myth, legend, tale, puppet, robin hood, king arthur
+  - id: non-fiction-reading
+    name: reading non-fiction
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['Reading non-fiction involves using headings, contents pages and indexes to find and select relevant information.', 'Factual texts
+        are read with an eye to their purpose, their audience and the writer''s viewpoint.', Comparing non-fiction sources means separating fact
+        from opinion and noticing how language shapes a message.]
+    terms: non-fiction, nonfiction, non fiction, contents page, glossary, subheading, encyclopedia, skim and scan, fact and opinion, fact or opinion,
+      writer's viewpoint, writer's perspective, information book, reference book, dewey decimal, text feature, tabloid, broadsheet, compare two
+      articles, purpose and audience, note taking, travel writing, memoir, autobiography, guinness world records, writer's methods, emotive language,
+      language paper 2, opinion column, library catalogue
+    weak: index, article, newspaper, magazine, bias, heading, caption
+  - id: poetry
+    name: poetry
+    stages: [eyfs, ks1, ks2, ks3, ks4]
+    involves: ['Poetry draws attention to the sound, rhythm and imagery of carefully chosen and carefully placed words.', 'Reading and writing
+        poems involves noticing how rhyme, line breaks and comparisons shape the meaning.', 'Poems take many forms, from short patterned verses
+        to free verse written to be spoken aloud.']
+    terms: poem, poetry, poet, haiku, limerick, acrostic, kenning, stanza, couplet, free verse, rhyme scheme, rhyming word, poetry teatime, michael
+      rosen, benjamin zephaniah, edward lear, jabberwocky, the highwayman, owl and the pussycat, revolting rhymes, spike milligan, joseph coelho,
+      wordsworth, william blake, keats, ozymandias, power and conflict, love and relationships anthology, unseen poetry, enjambment, caesura,
+      simon armitage, carol ann duffy, seamus heaney, sonnet, cinquain, spoken word, lost words, lady of shalott, tyger, my last duchess, bayonet
+      charge
+    weak: rhyme, verse, recite, anthology, syllable, ballad, wilfred owen
+  - id: shakespeare
+    name: Shakespeare
+    stages: [ks2, ks3, ks4]
+    involves: [Studying Shakespeare involves following plot and character through language written to be performed on stage., 'Shakespeare''s
+        plays use verse, imagery and wordplay to examine themes such as power, love and loyalty.', Understanding a Shakespeare scene means unpicking
+        unfamiliar wording and considering how an audience might respond.]
+    terms: shakespeare, macbeth, lady macbeth, banquo, macduff, romeo, juliet, mercutio, tybalt, capulet, montague, hamlet, ophelia, the tempest,
+      prospero, caliban, midsummer night's dream, puck, titania, oberon, twelfth night, malvolio, much ado, othello, iago, king lear, merchant
+      of venice, shylock, globe theatre, rsc, soliloquy, iambic pentameter, the bard, stratford upon avon, three witches, tragic hero, hamartia,
+      as you like it
+    weak: tragedy, comedy, globe, act, scene, play
+  - id: literature
+    name: novels and plays
+    stages: [ks3, ks4]
+    involves: ['Studying literature involves tracing how characters, themes and settings develop across a whole novel or play.', A literary text
+        is read closely alongside the time and circumstances in which it was written., Interpreting fiction and drama means forming a view and
+        supporting it with well-chosen quotations from the text.]
+    terms: an inspector calls, inspector goole, birling, priestley, a christmas carol, scrooge, marley, dickens, jekyll, hyde, frankenstein, jane
+      eyre, bronte, wuthering heights, jane austen, pride and prejudice, great expectations, oliver twist, animal farm, orwell, lord of the flies,
+      of mice and men, steinbeck, to kill a mockingbird, blood brothers, noughts and crosses, curious incident, sherlock holmes, sign of four,
+      woman in black, gatsby, dracula, gothic fiction, dystopian, set text, treasure island, a monster calls, edgar allan poe, handmaid's tale
+    weak: theme, classic, context, quote, literature
+  - id: language-analysis
+    name: how writers use language
+    stages: [ks2, ks3, ks4]
+    involves: [Analysing language involves picking out a writer's choices and explaining their effect on the reader., 'Figurative devices such
+        as simile, metaphor and personification create images that go beyond literal meaning.', 'Close reading looks at how word choice, sentence
+        length and structure build mood and tension.']
+    terms: simile, metaphor, personification, alliteration, onomatopoeia, hyperbole, oxymoron, pathetic fallacy, foreshadowing, juxtaposition,
+      imagery, symbolism, figurative language, connotation, semantic field, sibilance, assonance, dramatic irony, unreliable narrator, narrative
+      voice, literary device, language technique, effect on the reader, annotate the extract, close reading, word choice, allegory, flashback,
+      writer's intention, author's purpose, satire, language paper 1
+    weak: irony, annotate, tone, mood, motif, tension, narrator, quotation
+- name: Writing
+  topics:
+  - id: early-writing
+    name: early writing
+    stages: [eyfs, ks1]
+    involves: ['Early writing involves making marks, forming first letters and understanding that print carries a message.', 'Writing names, labels
+        and lists means listening for the sounds in words and recording them.', 'First sentences are said aloud, then written down with spaces
+        between words and read back.']
+    terms: mark making, write his name, write her name, wrote his name, wrote her name, own name, emergent writing, finger space, first sentence,
+      salt tray, sand tray, tracing letters, wrote a list, wrote the shopping list, wrote labels, name card, invented spelling, wipe clean letters,
+      chalk letters, playdough letters, gift tag, wrote a sign, wrote a menu, pre-writing, simple sentence, hold a sentence, squiggle while you
+      wiggle, place card
+    weak: wrote, write, label, list, scribble, sign, trace
+  - id: handwriting
+    name: handwriting
+    stages: [eyfs, ks1, ks2]
+    involves: ['Handwriting practice covers pencil grip, letter formation and keeping letters an even size on the line.', Clear handwriting depends
+        on starting each letter in the right place and spacing words evenly., 'Joined writing uses diagonal and horizontal strokes to link letters,
+        building speed while staying legible.']
+    terms: handwriting, cursive, joined up, joined-up writing, letter formation, pencil grip, tripod grip, copywork, copy work, ascender, descender,
+      lower case, lowercase, upper case, letter reversal, b and d, letter-join, nelson handwriting, penpals, fountain pen, pen licence, lined
+      paper, neat writing, legible, writing slope, curly caterpillar letters, lead-in stroke, best writing, penmanship, dysgraphia, magic link
+    weak: neat, pencil, calligraphy, join, pen
+  - id: spelling
+    name: spelling
+    stages: [ks1, ks2, ks3]
+    involves: ['Spelling draws on sounds, common letter patterns and the rules for adding beginnings and endings to words.', 'Learning spellings
+        involves spotting the tricky part of a word, practising it and checking from memory.', Accurate spelling includes telling apart words
+        that sound alike but are written in different ways.]
+    terms: spelling, spell, spelt, spelling test, spelling bee, look cover write check, homophone, silent letter, prefix, suffix, double consonant,
+      i before e, their there they're, common exception word, spelling shed, nessy, squeebles spelling, sir linkalot, all about spelling, apples
+      and pears, dictation, misspelt, drop the e, irregular plural, rainbow writing, word list, statutory words, doodlespell, word hornet, hangman,
+      spellzone
+    weak: plural, mnemonic, word, ending
+  - id: story-writing
+    name: story writing
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['Writing a story involves inventing characters and a setting, then shaping events towards a satisfying ending.', 'Narrative writing
+        balances action, description and dialogue to keep a reader interested from start to finish.', 'Planning a story means deciding who it
+        follows, what goes wrong and how things are resolved.']
+    terms: creative writing, story writing, wrote a story, write a story, writing a story, short story, own story, made up a story, story mountain,
+      story cubes, story starter, writing prompt, fan fiction, fanfic, nanowrimo, 500 words, cliffhanger, alternative ending, own book, own comic,
+      comic strip, speech bubble, dictated a story, ghost story, flash fiction, narrative, wattpad, young writers, backstory, worldbuilding, first
+      chapter, beginning middle and end, opening line, sequel
+    weak: story, plot, character, villain, dialogue, storyboard, suspense
+  - id: descriptive-writing
+    name: descriptive writing
+    stages: [ks1, ks2, ks3, ks4]
+    involves: [Descriptive writing uses precise words and sensory detail to help a reader picture a place or person., Building a description involves
+        choosing which details matter and arranging them to create a particular mood., Varied sentences and well-chosen comparisons make a written
+        scene more vivid for the person reading it.]
+    terms: descriptive writing, setting description, character description, describe a setting, describing word, wow word, show don't tell, show
+      not tell, sensory detail, descriptosaurus, expanded noun phrase, powerful verb, picture prompt, descriptive paragraph, wanted poster, sentence
+      opener, sentence starter, vivid, uplevel, up-level, ambitious vocabulary, zoom in on detail, describe the picture, free write, freewrite,
+      set the scene, creating atmosphere
+    weak: describe, description, setting, atmosphere, paragraph
+  - id: letters-and-diaries
+    name: letters and diaries
+    stages: [ks1, ks2, ks3]
+    involves: ['Letters and diaries record events and thoughts in the first person, with a particular reader in mind.', Personal writing involves
+        putting events in order and choosing a tone that suits whoever will read it., 'Writing to someone means selecting news, setting it out
+        clearly and following conventions for opening and closing.']
+    terms: wrote a letter, write a letter, letter writing, thank you letter, thank you card, thank you note, postcard, pen pal, penpal, diary,
+      diary entry, journal entry, recount, formal letter, informal letter, yours sincerely, yours faithfully, dear sir, letter to santa, letter
+      to father christmas, tooth fairy note, birthday card, invitation, address the envelope, letter of complaint, wrote to grandma, fan letter,
+      holiday journal, cover letter, wrote an email, blog post
+    weak: letter, journal, envelope, card, email, blog
+  - id: information-writing
+    name: writing to inform
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['Writing to inform involves gathering facts, grouping them under headings and explaining them in a clear order.', 'Reports and
+        instructions rely on precise wording, logical sequence and a layout that guides the reader.', Factual writing means deciding what a reader
+        needs to know and leaving out what is irrelevant.]
+    terms: non-chronological report, non chronological report, newspaper report, news report, instruction writing, wrote instructions, explanation
+      text, information text, imperative verb, bossy verb, headline, byline, newsletter, family newspaper, own magazine, wrote a review, wrote
+      an article, how-to guide, bullet point, topic sentence, wrote a biography, match report, journalist, journalism, five ws, time connective,
+      report writing, zine
+    weak: leaflet, report, fact file, instructions, brochure, review
+  - id: persuasive-writing
+    name: persuasive writing
+    stages: [ks2, ks3, ks4]
+    involves: ['Persuasive writing sets out a point of view and supports it with reasons, evidence and rhetorical devices.', Making a case in
+        writing involves anticipating objections and choosing language to suit the audience., A written argument is built in linked paragraphs
+        that lead the reader towards a clear conclusion.]
+    terms: persuasive, persuasive letter, persuasive writing, rhetorical question, rhetoric, rule of three, aforest, daforest, counter argument,
+      counterargument, balanced argument, discussion text, for and against, ethos pathos logos, direct address, transactional writing, opinion
+      piece, wrote a speech, wrote an advert, slogan, anecdote, call to action, anaphora, discursive, writing to argue, writing to persuade, editorial,
+      rebuttal
+    weak: persuade, convince, argument, advert, opinion
+  - id: essay-writing
+    name: planning and editing writing
+    stages: [ks2, ks3, ks4]
+    involves: ['Planning and editing involve organising ideas into paragraphs, then rereading to improve clarity and correct mistakes.', 'A sustained
+        piece of writing usually passes through notes, a first draft and careful revision.', Redrafting means checking that each paragraph has
+        a purpose and that each sentence says what is intended.]
+    terms: proofread, proof read, redraft, first draft, second draft, final draft, essay plan, essay structure, thesis statement, peel paragraph,
+      pee paragraph, petal paragraph, point evidence explain, embed quotations, paragraphing, tiptop, discourse marker, cohesion, cohesive device,
+      introduction and conclusion, edit her writing, edit his writing, purple pen, word count, paraphrase, precis, bibliography, linking words,
+      analytical paragraph
+    weak: essay, draft, edit, paragraph, conclusion, introduction
+- name: Grammar and Vocabulary
+  topics:
+  - id: punctuation
+    name: punctuation
+    stages: [ks1, ks2, ks3]
+    involves: ['Punctuation marks show where sentences begin and end, and how their parts relate to one another.', Using punctuation accurately
+        makes the meaning of writing clear and guides how it is read aloud., 'Punctuating a sentence involves choosing the marks that signal pauses,
+        questions, speech and belonging to someone.']
+    terms: punctuation, punctuate, full stop, capital letter, comma, apostrophe, question mark, exclamation mark, speech mark, inverted comma,
+      quotation mark, semicolon, semi-colon, semi colon, hyphen, ellipsis, parenthesis, possessive apostrophe, direct speech, reported speech,
+      comma splice, run-on sentence, oxford comma, its and it's, kung fu punctuation, eats shoots and leaves, new speaker new line, reporting
+      clause
+    weak: colon, dash, bracket, contraction, capital, sentence
+  - id: grammar
+    name: grammar
+    stages: [ks1, ks2, ks3, ks4]
+    involves: [Grammar covers the jobs that different words do and the ways they combine to form sentences., 'Building sentences involves linking
+        clauses, keeping tenses consistent and making subjects agree with their verbs.', Knowing grammatical terms makes it possible to discuss
+        why a sentence works and how to vary it.]
+    terms: spag, noun, adjective, adverb, fronted adverbial, adverbial, conjunction, connective, determiner, subordinate clause, main clause,
+      relative clause, modal verb, passive voice, active voice, proper noun, collective noun, abstract noun, word class, parts of speech, compound
+      sentence, complex sentence, fanboys, mad libs, grammarland, grammarsaurus, jolly grammar, standard english, subject verb agreement, present
+      perfect, past progressive, doing word, naming word, silly sentences
+    weak: grammar, verb, tense, pronoun, preposition, clause, sentence, past tense
+  - id: vocabulary
+    name: vocabulary and word play
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['Building vocabulary involves meeting new words, working out their meanings and trying them in different contexts.', 'Word play
+        sharpens attention to how words are spelt, what they mean and how they are related.', 'Dictionaries, word roots and surrounding sentences
+        all give clues to the meaning of an unfamiliar word.']
+    terms: thesaurus, synonym, antonym, etymology, root word, word of the day, mrs wordsmith, scrabble, bananagrams, boggle, wordle, crossword,
+      wordsearch, word search, anagram, palindrome, idiom, pun, riddle, compound word, alphabetical order, word family, word ladder, scattergories,
+      articulate, taboo, bedrock vocabulary, word game, new word, homonym, proverb, tongue twister, upwords, dialect, word meaning, susie dent
+    weak: vocabulary, dictionary, definition, opposite, meaning, joke, slang
+- name: Spoken English
+  topics:
+  - id: speaking-and-listening
+    name: speaking and listening
+    stages: [eyfs, ks1, ks2, ks3, ks4]
+    involves: ['Speaking and listening involve organising ideas aloud, speaking clearly and responding to what other people say.', 'Talking to
+        an audience calls for a clear structure, a suitable pace and readiness to answer questions.', 'Good discussion depends on taking turns,
+        giving reasons and building on points that others have made.']
+    terms: show and tell, public speaking, gave a talk, gave a presentation, gave a speech, oracy, debating, debate club, english speaking board,
+      esb, spoken language endorsement, cue card, speech therapy, speech and language, elocution, just a minute, speaking clearly, listening skills,
+      youth speaks, toastmasters, voice projection, talk to the group, twenty questions, would you rather, balloon debate, speaking and listening,
+      articulation, ted talk
+    weak: presentation, debate, speech, interview, podcast, discuss, audience, conversation
+  - id: drama
+    name: drama and performance
+    stages: [eyfs, ks1, ks2, ks3, ks4]
+    involves: ['Drama involves taking on a role and using voice, movement and timing to convey a character.', Working with a script or an improvised
+        scene shows how words change when they are performed., 'Theatre brings a text to life through choices about speech, staging and the reactions
+        between characters.']
+    terms: drama, drama club, drama group, lamda, stagecoach, youth theatre, am dram, playscript, play script, stage direction, monologue, duologue,
+      improv, improvisation game, hot seating, freeze frame, learn lines, learning his lines, learning her lines, acted out, act out, puppet show,
+      pantomime, panto, charades, dress rehearsal, in character, perform a play, put on a play, national theatre, screenplay, acting, conscience
+      alley, mime
+    weak: theatre, script, role play, audition, stage, rehearsal, lines, matinee
