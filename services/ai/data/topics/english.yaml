@@ -20,10 +20,10 @@ strands:
     involves: ['Phonics links letters with the sounds they stand for, so that unfamiliar words can be sounded out.', Decoding a word means saying
         each sound in turn and then blending those sounds together smoothly., Knowing how letters combine to make sounds is the groundwork for
         both early reading and spelling.]
-    terms: phonics, phoneme, grapheme, digraph, trigraph, split digraph, magic e, cvc, cvcc, sound out, sounding it out, letter sound, initial
-      sound, alphablocks, jolly phonics, read write inc, rwi, little wandle, teach your monster to read, reading eggs, hooked on phonics, fred
-      talk, alien word, nonsense word, tricky word, sight word, high frequency word, red word, sound button, toe by toe, alphabet, vowel, consonant,
-      magnetic letter, i spy, geraldine giraffe, speed sound, dancing bears, 100 easy lessons, satpin
+    terms: phonics, phoneme, grapheme, digraph, trigraph, split digraph, magic e, cvc, cvcc, sound out, sounding it out, letter sound, alphablocks,
+      jolly phonics, read write inc, rwi, little wandle, teach your monster to read, reading eggs, hooked on phonics, fred talk, alien word, nonsense
+      word, tricky word, sight word, high frequency word, red word, sound button, toe by toe, alphabet, vowel, consonant, magnetic letter, geraldine
+      giraffe, speed sound, dancing bears, 100 easy lessons, satpin
     weak: blend, segment, decode, letter, sound, flashcard, abc
   - id: reading-aloud
     name: reading aloud
@@ -98,11 +98,10 @@ strands:
     involves: ['Poetry draws attention to the sound, rhythm and imagery of carefully chosen and carefully placed words.', 'Reading and writing
         poems involves noticing how rhyme, line breaks and comparisons shape the meaning.', 'Poems take many forms, from short patterned verses
         to free verse written to be spoken aloud.']
-    terms: poem, poetry, poet, haiku, limerick, acrostic, kenning, stanza, couplet, free verse, rhyme scheme, rhyming word, poetry teatime, michael
-      rosen, benjamin zephaniah, edward lear, jabberwocky, the highwayman, owl and the pussycat, revolting rhymes, spike milligan, joseph coelho,
-      wordsworth, william blake, keats, ozymandias, power and conflict, love and relationships anthology, unseen poetry, enjambment, caesura,
-      simon armitage, carol ann duffy, seamus heaney, sonnet, cinquain, spoken word, lost words, lady of shalott, tyger, my last duchess, bayonet
-      charge
+    terms: poem, poetry, poet, haiku, limerick, acrostic, kenning, stanza, couplet, free verse, rhyme scheme, poetry teatime, michael rosen, benjamin
+      zephaniah, edward lear, jabberwocky, the highwayman, owl and the pussycat, revolting rhymes, spike milligan, joseph coelho, wordsworth,
+      william blake, keats, ozymandias, power and conflict, love and relationships anthology, unseen poetry, enjambment, caesura, simon armitage,
+      carol ann duffy, seamus heaney, sonnet, cinquain, spoken word, lost words, lady of shalott, tyger, my last duchess, bayonet charge
     weak: rhyme, verse, recite, anthology, syllable, ballad, wilfred owen
   - id: shakespeare
     name: Shakespeare
@@ -137,6 +136,26 @@ strands:
       voice, literary device, language technique, effect on the reader, annotate the extract, close reading, word choice, allegory, flashback,
       writer's intention, author's purpose, satire, language paper 1
     weak: irony, annotate, tone, mood, motif, tension, narrator, quotation
+  - id: rhyme-and-sounds
+    name: rhyme and the sounds in words
+    stages: [eyfs, ks1]
+    involves: ['Hearing rhymes, syllables and first sounds in spoken words prepares the way for reading and spelling.', Sound games involve listening
+        closely to words and noticing which parts are the same or different., Playing with rhyme draws attention to word endings and to how changing
+        one sound changes a word.]
+    terms: rhyming, rhyming word, rhymes with, rhyming pairs, rhyming string, rhyming game, clap syllables, clapping syllables, i spy, first sound,
+      initial sound, beginning with, oral blending, robot talk, silly soup, phonological awareness, phonemic awareness, onset and rime, sound
+      basket, slug in a jug, same sound
+    weak: rhyme, syllable, starts with
+  - id: media-texts
+    name: film and media texts
+    stages: [ks2, ks3, ks4]
+    involves: ['Films, adverts and broadcasts can be read like texts, with choices made to influence an audience.', Comparing a story on screen
+        and on the page shows what each form adds or leaves out., 'Looking critically at media involves asking who made it, who it is for and
+        how it works.']
+    terms: film adaptation, screen adaptation, film version, book and film, book vs film, film review, film studies, media studies, into film,
+      camera angle, mise en scene, target audience, advertising techniques, analyse adverts, film trailer, visual literacy, wordless book, shaun
+      tan, hero's journey, trope, story arc, plot hole
+    weak: film, adaptation, trailer, advert, genre
 - name: Writing
   topics:
   - id: early-writing
@@ -166,10 +185,9 @@ strands:
     involves: ['Spelling draws on sounds, common letter patterns and the rules for adding beginnings and endings to words.', 'Learning spellings
         involves spotting the tricky part of a word, practising it and checking from memory.', Accurate spelling includes telling apart words
         that sound alike but are written in different ways.]
-    terms: spelling, spell, spelt, spelling test, spelling bee, look cover write check, homophone, silent letter, prefix, suffix, double consonant,
-      i before e, their there they're, common exception word, spelling shed, nessy, squeebles spelling, sir linkalot, all about spelling, apples
-      and pears, dictation, misspelt, drop the e, irregular plural, rainbow writing, word list, statutory words, doodlespell, word hornet, hangman,
-      spellzone
+    terms: spelling, spell, spelt, spelling test, spelling bee, look cover write check, homophone, silent letter, double consonant, i before e,
+      their there they're, common exception word, spelling shed, nessy, squeebles spelling, sir linkalot, all about spelling, apples and pears,
+      dictation, misspelt, drop the e, irregular plural, rainbow writing, word list, statutory words, doodlespell, word hornet, hangman, spellzone
     weak: plural, mnemonic, word, ending
   - id: story-writing
     name: story writing
@@ -223,8 +241,7 @@ strands:
         that lead the reader towards a clear conclusion.]
     terms: persuasive, persuasive letter, persuasive writing, rhetorical question, rhetoric, rule of three, aforest, daforest, counter argument,
       counterargument, balanced argument, discussion text, for and against, ethos pathos logos, direct address, transactional writing, opinion
-      piece, wrote a speech, wrote an advert, slogan, anecdote, call to action, anaphora, discursive, writing to argue, writing to persuade, editorial,
-      rebuttal
+      piece, wrote a speech, wrote an advert, slogan, anecdote, call to action, anaphora, discursive, writing to argue, writing to persuade, editorial
     weak: persuade, convince, argument, advert, opinion
   - id: essay-writing
     name: planning and editing writing
@@ -237,6 +254,14 @@ strands:
       introduction and conclusion, edit her writing, edit his writing, purple pen, word count, paraphrase, precis, bibliography, linking words,
       analytical paragraph
     weak: essay, draft, edit, paragraph, conclusion, introduction
+  - id: word-building
+    name: prefixes, suffixes and word roots
+    stages: [ks1, ks2, ks3]
+    involves: ['Many words are built from a root, with beginnings and endings that change the meaning.', Taking a word apart into its smaller
+        units gives clues to both its spelling and its sense., 'Related words share a root, so knowing one can unlock a whole family of others.']
+    terms: prefix, suffix, root word, word root, word family, morphology, morpheme, etymology, compound word, word origin, word sum, word matrix,
+      adding ing, adding ed, un and dis, ful and less, tion, portmanteau, base word, affix, comparative and superlative
+    weak: root, ending, plural
 - name: Grammar and Vocabulary
   topics:
   - id: punctuation
@@ -256,10 +281,9 @@ strands:
     involves: [Grammar covers the jobs that different words do and the ways they combine to form sentences., 'Building sentences involves linking
         clauses, keeping tenses consistent and making subjects agree with their verbs.', Knowing grammatical terms makes it possible to discuss
         why a sentence works and how to vary it.]
-    terms: spag, noun, adjective, adverb, fronted adverbial, adverbial, conjunction, connective, determiner, subordinate clause, main clause,
-      relative clause, modal verb, passive voice, active voice, proper noun, collective noun, abstract noun, word class, parts of speech, compound
-      sentence, complex sentence, fanboys, mad libs, grammarland, grammarsaurus, jolly grammar, standard english, subject verb agreement, present
-      perfect, past progressive, doing word, naming word, silly sentences
+    terms: spag, noun, adjective, adverb, adverbial, determiner, modal verb, passive voice, active voice, proper noun, collective noun, abstract
+      noun, word class, parts of speech, mad libs, grammarland, grammarsaurus, jolly grammar, standard english, subject verb agreement, present
+      perfect, past progressive, doing word, naming word
     weak: grammar, verb, tense, pronoun, preposition, clause, sentence, past tense
   - id: vocabulary
     name: vocabulary and word play
@@ -267,10 +291,20 @@ strands:
     involves: ['Building vocabulary involves meeting new words, working out their meanings and trying them in different contexts.', 'Word play
         sharpens attention to how words are spelt, what they mean and how they are related.', 'Dictionaries, word roots and surrounding sentences
         all give clues to the meaning of an unfamiliar word.']
-    terms: thesaurus, synonym, antonym, etymology, root word, word of the day, mrs wordsmith, scrabble, bananagrams, boggle, wordle, crossword,
-      wordsearch, word search, anagram, palindrome, idiom, pun, riddle, compound word, alphabetical order, word family, word ladder, scattergories,
-      articulate, taboo, bedrock vocabulary, word game, new word, homonym, proverb, tongue twister, upwords, dialect, word meaning, susie dent
+    terms: thesaurus, synonym, antonym, word of the day, mrs wordsmith, scrabble, bananagrams, boggle, wordle, crossword, wordsearch, word search,
+      anagram, palindrome, idiom, pun, riddle, alphabetical order, word ladder, scattergories, articulate, taboo, bedrock vocabulary, word game,
+      new word, homonym, proverb, tongue twister, upwords, dialect, word meaning, susie dent
     weak: vocabulary, dictionary, definition, opposite, meaning, joke, slang
+  - id: sentences
+    name: building sentences
+    stages: [ks1, ks2, ks3]
+    involves: ['A sentence expresses a complete idea, and can be extended by joining or adding further clauses.', Varying the length and shape
+        of sentences changes the pace and emphasis of a piece of writing., Building sentences involves choosing an order for the words and checking
+        that the result makes sense.]
+    terms: subordinate clause, main clause, relative clause, embedded clause, compound sentence, complex sentence, sentence structure, sentence
+      types, conjunction, connective, fanboys, fronted adverbial, because but so, jumbled sentence, sentence fragment, silly sentences, colourful
+      semantics, subject and predicate, statement question command, sentence combining
+    weak: sentence, clause, phrase
 - name: Spoken English
   topics:
   - id: speaking-and-listening
@@ -279,10 +313,9 @@ strands:
     involves: ['Speaking and listening involve organising ideas aloud, speaking clearly and responding to what other people say.', 'Talking to
         an audience calls for a clear structure, a suitable pace and readiness to answer questions.', 'Good discussion depends on taking turns,
         giving reasons and building on points that others have made.']
-    terms: show and tell, public speaking, gave a talk, gave a presentation, gave a speech, oracy, debating, debate club, english speaking board,
-      esb, spoken language endorsement, cue card, speech therapy, speech and language, elocution, just a minute, speaking clearly, listening skills,
-      youth speaks, toastmasters, voice projection, talk to the group, twenty questions, would you rather, balloon debate, speaking and listening,
-      articulation, ted talk
+    terms: show and tell, public speaking, gave a talk, gave a presentation, gave a speech, oracy, english speaking board, esb, spoken language
+      endorsement, cue card, speech therapy, speech and language, elocution, just a minute, speaking clearly, listening skills, youth speaks,
+      toastmasters, voice projection, talk to the group, twenty questions, would you rather, speaking and listening, articulation, ted talk
     weak: presentation, debate, speech, interview, podcast, discuss, audience, conversation
   - id: drama
     name: drama and performance
@@ -295,3 +328,12 @@ strands:
       pantomime, panto, charades, dress rehearsal, in character, perform a play, put on a play, national theatre, screenplay, acting, conscience
       alley, mime
     weak: theatre, script, role play, audition, stage, rehearsal, lines, matinee
+  - id: debate
+    name: debate and discussion
+    stages: [ks2, ks3, ks4]
+    involves: ['Debating involves stating a position clearly, supporting it with reasons and answering the opposing case.', A structured discussion
+        calls for listening to other views and replying to what was actually said., Arguing a case aloud means choosing the strongest points and
+        presenting them in a convincing order.]
+    terms: debating, debate club, debating society, balloon debate, this house believes, rebuttal, point of information, opening statement, closing
+      speech, proposition, devil's advocate, argue both sides, esu, noisy classroom, logical fallacy, straw man, socratic circle, floor debate
+    weak: debate, motion, argue, opposition
