@@ -111,15 +111,24 @@ strands:
       unit fraction, halves, quarters, thirds, fifths, sixths, eighths, three quarters, two thirds, halves and quarters, equal parts, simplest
       form, lowest terms, cancel down, keep change flip, fraction of an amount, pizza fractions, 1/2, 1/4, 3/4, 1/3, 2/3, 1/8
     weak: half, quarter, third, slice, simplify, whole
-  - id: decimals-percentages
-    name: decimals and percentages
+  - id: decimals
+    name: decimals
     stages: [ks2, ks3, ks4]
-    involves: ['Decimals and percentages express parts of a whole using tenths, hundredths and amounts out of a hundred.', 'Converting between
-        fractions, decimals and percentages makes it possible to compare quantities given in different forms.', 'Everyday figures such as discounts,
-        interest and measurements rely on calculating with decimals and percentages.']
-    terms: decimal, decimal point, decimal place, tenths, hundredths, thousandths, recurring decimal, percentage, percent, per cent, percentage
-      increase, percentage decrease, percentage change, reverse percentage, compound interest, simple interest, depreciation, multiplier, discount,
-      sale price, half price, vat, service charge, fdp, out of 100, 10%, 20%, 25%, 50%, 15%, 30%
+    involves: ['Decimals extend place value beyond the ones column to show tenths, hundredths and still smaller parts.', Comparing and calculating
+        with decimals depends on lining up digits that have the same place value., Converting between fractions and decimals makes it possible
+        to compare quantities given in different forms.]
+    terms: decimal, decimal point, decimal place, tenths, hundredths, thousandths, recurring decimal, fdp, ordering decimals, terminating decimal,
+      nought point, zero point, 0.5, 0.25, 0.75, 0.1, one dp, 2dp, decimal equivalent
+    weak: point, convert
+  - id: percentages
+    name: percentages
+    stages: [ks2, ks3, ks4]
+    involves: ['A percentage gives an amount as a number of parts in every hundred, which makes comparisons easier.', 'Finding a percentage often
+        starts from a simple one, such as ten per cent, and builds up.', 'Discounts, interest and price rises are all worked out as a percentage
+        of a starting amount.']
+    terms: percentage, percent, per cent, percentage increase, percentage decrease, percentage change, reverse percentage, compound interest,
+      simple interest, depreciation, multiplier, discount, sale price, half price, vat, service charge, out of 100, 10%, 20%, 25%, 50%, 15%, 30%,
+      profit margin, mark up, growth and decay
     weak: sale, interest, tip, off
 - name: Measurement
   topics:
@@ -131,7 +140,7 @@ strands:
         checking them and deciding what a given amount will cover.']
     terms: coin, pence, penny, pennies, piggy bank, pocket money, money box, counting change, right change, how much change, worked out the change,
       pounds and pence, fiver, tenner, 1p, 2p, 5p, 10p, 20p, 50p, play shop, playing shops, toy till, cash register, monopoly, banker, receipt,
-      best buy, unit price, price per, value for money, exact money, pop to the shops, money match, exchange rate, coppers, quid, cheaper
+      best buy, unit price, price per, value for money, exact money, pop to the shops, money match, coppers, quid, cheaper
     weak: money, change, price, pound, shop, cost, till, budget, pay, spend, afford
   - id: time
     name: telling the time
@@ -140,9 +149,8 @@ strands:
         units, from seconds and minutes up to weeks, months and years.', 'Clocks, timetables and calendars are used to put events in order and
         to plan ahead.']
     terms: tell the time, telling the time, told the time, o'clock, half past, quarter past, quarter to, analogue clock, digital clock, clock
-      face, 24 hour clock, 24-hour, am and pm, big hand, little hand, minute hand, hour hand, bus timetable, train timetable, how many sleeps,
-      how long until, how many minutes, how many days, days of the week, months of the year, leap year, elapsed time, easyread, seconds in a minute,
-      time interval
+      face, 24 hour clock, 24-hour, am and pm, big hand, little hand, minute hand, hour hand, bus timetable, train timetable, how long until,
+      how many minutes, elapsed time, easyread, seconds in a minute, time interval
     weak: clock, calendar, timetable, duration, stopwatch, timer, minutes, time
   - id: measuring
     name: measuring length, mass and capacity
@@ -161,9 +169,18 @@ strands:
         a shape involves taking the right measurements and applying a suitable formula., 'Complicated shapes can be split into simpler ones, whose
         measurements are then worked out and combined.']
     terms: perimeter, area of a, surface area, square metre, square centimetre, cubic, cm2, m2, length times width, base times height, compound
-      shape, rectilinear, counting squares, volume of a cuboid, volume of a cylinder, circumference, radius, diameter, pi, pi day, arc length,
-      sector area, frustum, floor area, how much carpet, how many tiles, area of a triangle, area of a circle, composite shape
+      shape, rectilinear, counting squares, volume of a cuboid, volume of a cylinder, frustum, floor area, how much carpet, how many tiles, area
+      of a triangle, composite shape
     weak: area, volume, width, cross section
+  - id: calendars
+    name: days, months and calendars
+    stages: [eyfs, ks1, ks2]
+    involves: ['Calendars arrange days into weeks, months and years, so that dates can be found and compared.', Working with dates involves knowing
+        the order of days and months and counting the gaps between them., 'Words such as yesterday, tomorrow and fortnight describe when events
+        happen in relation to one another.']
+    terms: how many sleeps, how many days, how many weeks, days of the week, months of the year, leap year, fortnight, yesterday and tomorrow,
+      thirty days has september, days until, weeks until, today's date, days in a year, wall calendar, before and after, crossing off the days
+    weak: calendar, date, month, countdown
 - name: Geometry
   topics:
   - id: shapes
@@ -185,8 +202,7 @@ strands:
         a pair of compasses.']
     terms: protractor, right angle, acute, obtuse, reflex angle, interior angle, exterior angle, alternate angles, corresponding angles, co-interior,
       vertically opposite, angles in a triangle, angles on a straight line, missing angle, parallel lines, perpendicular, bisector, bisect, loci,
-      locus, pair of compasses, set square, circle theorem, cyclic quadrilateral, 90 degrees, 180 degrees, 360 degrees, three figure bearing,
-      congruent, alternate segment
+      locus, pair of compasses, set square, 90 degrees, 180 degrees, 360 degrees, three figure bearing, congruent
     weak: angle, degree, parallel, bearing, construction, tangent
   - id: position-symmetry
     name: position and symmetry
@@ -208,6 +224,15 @@ strands:
       rule, opposite and adjacent, angle of elevation, angle of depression, clinometer, exact trig values, inverse tan, right-angled triangle,
       3 4 5 triangle, missing side, unit circle, a squared plus b squared
     weak: theorem, adjacent, tan, cos, diagonal
+  - id: circles
+    name: circles
+    stages: [ks2, ks3, ks4]
+    involves: ['Every measurement of a circle can be worked out from its radius, using the number pi.', The distance around any circle is a little
+        over three times the distance across its centre., 'Circle geometry names parts such as arcs, chords and tangents and describes how they
+        are related.']
+    terms: circumference, radius, diameter, pi, pi day, arc length, sector area, area of a circle, circle theorem, cyclic quadrilateral, alternate
+      segment, parts of a circle, pi r squared, 3.14, concentric, radii, angle at the centre
+    weak: circle, chord, tangent, arc, sector
 - name: Ratio and proportion
   topics:
   - id: ratio
@@ -217,10 +242,18 @@ strands:
         multiplying every part by the same number so that the relationship holds., 'Rates compare two different measures, and finding the value
         of one unit often unlocks the problem.']
     terms: ratio, direct proportion, inverse proportion, inversely proportional, unitary method, scale factor, scale up, scale down, scaled the
-      recipe, scale drawing, share in a ratio, simplify ratios, parts to, speed distance time, average speed, miles per gallon, miles per hour,
-      compound measure, conversion graph, rate of change, golden ratio, constant of proportionality, double number line, unit rate, hourly rate,
-      for every
+      recipe, scale drawing, share in a ratio, simplify ratios, parts to, conversion graph, golden ratio, constant of proportionality, double
+      number line, for every
     weak: proportion, scale, rate, mph, per
+  - id: rates
+    name: speed and other rates
+    stages: [ks3, ks4]
+    involves: ['A rate compares two different measures, such as the distance travelled in each hour of a journey.', 'Speed, distance and time
+        are linked, so knowing any two allows the third to be calculated.', Working with rates involves keeping units consistent and finding the
+        amount for a single unit.]
+    terms: speed distance time, average speed, miles per gallon, miles per hour, compound measure, rate of change, unit rate, hourly rate, km
+      per hour, pace per km, fuel cost, mpg, flow rate, formula triangle, rates of pay, arrival time, exchange rate, currency conversion
+    weak: mph, speed, rate, per, density
 - name: Algebra
   topics:
   - id: patterns-sequences
@@ -239,10 +272,9 @@ strands:
     involves: ['Algebra uses letters to stand for numbers, so that general rules and unknown values can be written down.', Solving an equation
         involves doing the same thing to both sides until the unknown stands alone., 'Expressions can be simplified, expanded and rearranged into
         different forms that have exactly the same value.']
-    terms: algebra, algebraic, solve for x, find x, linear equation, simultaneous equation, quadratic, quadratic formula, factorise, factorising,
-      expand brackets, expanding brackets, double brackets, like terms, completing the square, difference of two squares, change the subject,
-      rearrange formula, coefficient, dragonbox, inequalities, unknown on both sides, algebra tiles, polynomial, binomial, inverse function, composite
-      function, solving equations, simplify expressions, calculus
+    terms: algebra, algebraic, solve for x, find x, linear equation, simultaneous equation, factorise, factorising, expand brackets, expanding
+      brackets, like terms, change the subject, rearrange formula, coefficient, dragonbox, inequalities, unknown on both sides, algebra tiles,
+      polynomial, binomial, inverse function, composite function, solving equations, simplify expressions, calculus
     weak: equation, formula, expression, substitute, unknown, variable, brackets, inequality
   - id: graphs
     name: graphs of equations
@@ -254,6 +286,15 @@ strands:
       graph, exponential graph, table of values, desmos, geogebra, equation of a line, equation of a circle, rise over run, asymptote, area under
       a curve, sketch the curve, graph transformation, real-life graph, gradient of a line, graphical calculator
     weak: gradient, graph, intercept, plot, axes, turning point, curve
+  - id: quadratics
+    name: quadratic equations
+    stages: [ks4]
+    involves: ['Quadratic equations include a squared term and can have two solutions, one solution or no real solution.', 'Solving a quadratic
+        involves choosing between factorising, completing the square and using the standard formula.', The solutions of a quadratic equation show
+        where its curved graph meets the horizontal axis.]
+    terms: quadratic, quadratic formula, quadratic equation, double brackets, completing the square, difference of two squares, discriminant,
+      factorise quadratics, x squared, foil method, trinomial, quadratic inequality, b squared minus 4ac, roots of the equation, triple brackets
+    weak: roots, turning point
 - name: Statistics
   topics:
   - id: charts
