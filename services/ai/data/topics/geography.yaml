@@ -13,7 +13,10 @@ strands:
         terms: >-
           geography, geog, geographical, geographer, geoguessr, seterra, worldle, geography now, go jetters, oddizzi,
           royal geographical society, physical geography, human geography, human and physical features, race across the
-          world, simon reeve, little passports, mystery postcard, time for geography
+          world, simon reeve, little passports, mystery postcard, time for geography, geo lesson, geography project,
+          geography club, geography bee, geoguesser, geography workbook, internet geography, cool geography, pre-release
+          booklet, map men, barnaby bear, lonely planet kids, horrible geography, travel documentary, michael palin,
+          stack the countries
         weak: >-
           national geographic, landscape, case study, around the world
       - id: continents
@@ -26,7 +29,9 @@ strands:
         terms: >-
           continent, seven continents, five oceans, world map, atlas, pacific, atlantic, indian ocean, southern ocean,
           oceania, australasia, north america, south america, map of the world, inflatable globe, mariana trench,
-          landmass
+          landmass, 7 continents, 5 oceans, continents song, continent box, continent puzzle, oceans of the world,
+          arctic ocean, world jigsaw, world puzzle, puzzle map, blank world map, wall map, spin the globe, on the globe,
+          in the atlas, land and water, eurasia, central america
         weak: >-
           globe, ocean, africa, asia, europe, world
         pairs:
@@ -42,7 +47,10 @@ strands:
         terms: >-
           capital city, capital cities, capitals, flags of the world, world flags, countries of the world, european
           countries, landlocked, us states, scratch map, flag quiz, bordering countries, map of europe, scandinavia,
-          balkans, flight radar, flightradar, postcrossing, world landmarks, which country
+          balkans, flight radar, flightradar, postcrossing, world landmarks, which country, capital of, flag book, flag
+          game, flags and capitals, guess the flag, guess the country, fifty states, state capitals, african countries,
+          asian countries, political map, neighbouring countries, pin on the map, found it on the map, flagle, globle,
+          baltic states
         weak: >-
           country, countries, flag, capital, border, landmark, passport, postcard
         pairs:
@@ -58,7 +66,9 @@ strands:
         terms: >-
           united kingdom, british isles, uk map, map of the uk, map of britain, counties, four nations, north sea, irish
           sea, english channel, lake district, peak district, yorkshire dales, pennines, dartmoor, cairngorms, hebrides,
-          national park, giant's causeway, uk cities, land's end, john o'groats, london landmarks
+          national park, giant's causeway, uk cities, land's end, john o'groats, london landmarks, great britain,
+          countries of the uk, uk capitals, uk regions, english counties, county town, east anglia, the midlands,
+          scottish highlands, brecon beacons, snowdonia, orkney, shetland, isle of wight, cotswolds
         weak: >-
           county, scotland, wales, england, northern ireland, cardiff, belfast, edinburgh, region
         pairs:
@@ -74,7 +84,10 @@ strands:
         terms: >-
           latitude, longitude, equator, tropic of cancer, tropic of capricorn, prime meridian, greenwich meridian, time
           zone, date line, northern hemisphere, southern hemisphere, arctic circle, gmt, time difference, jet lag, map
-          projection, mercator
+          projection, mercator, lat and long, lines of latitude, antarctic circle, meridian line, international date
+          line, greenwich mean time, utc, world clock, midnight sun, polar night, degrees north, degrees south,
+          equatorial, eastern hemisphere, western hemisphere, peters projection, time around the world, other side of
+          the world
         weak: >-
           hemisphere, greenwich, tropics, hours ahead
         order:
@@ -92,7 +105,10 @@ strands:
         terms: >-
           country study, country project, contrasting locality, children around the world, homes around the world, this
           is how we do it, life in kenya, maasai, outback, kenya, brazil, peru, nigeria, ghana, nepal, new zealand,
-          caribbean, jamaica, middle east, mediterranean, thailand, where in the world, country fact file
+          caribbean, jamaica, middle east, mediterranean, thailand, where in the world, country fact file, country of
+          the month, country of the week, life in japan, life in india, life in china, schools around the world,
+          journeys to school, compare with the uk, tanzania, ethiopia, morocco, bangladesh, indonesia, argentina,
+          mongolia, siberia
         weak: >-
           india, china, japan, australia, canada, mexico, italy, russia, iceland, culture, abroad
         pairs:
@@ -108,7 +124,9 @@ strands:
         terms: >-
           local area, where we live, our street, our village, our town, neighbourhood, local landmarks, types of houses,
           semi detached, terraced, bungalow, route to the park, journey stick, human features, physical features, town
-          or countryside, local amenities
+          or countryside, local amenities, our neighbourhood, my local area, round the block, our estate, where i live,
+          places in our town, buildings near us, detached house, block of flats, street furniture, local shops, village
+          walk, town walk, model of our street, way to the shops, near and far, home town, locality
         weak: >-
           address, postcode, high street, village, route, street
         order:
@@ -126,7 +144,9 @@ strands:
         terms: >-
           weather, weather chart, weather diary, weather station, forecast, rain gauge, rainfall, anemometer, wind vane,
           windsock, barometer, beaufort, cumulus, cirrus, stratus, cumulonimbus, cloud types, met office, isobar,
-          anticyclone, cold front, air mass, climate graph, microclimate, jet stream, relief rainfall, wind direction
+          anticyclone, cold front, air mass, climate graph, microclimate, jet stream, relief rainfall, wind direction,
+          weather report, weather symbols, weather map, weather log, rain radar, warm front, low pressure, high
+          pressure, prevailing wind, humidity, hailstone, gulf stream, hadley cell, meteorology
         weak: >-
           cloud, rain, wind, climate, fog, snow, thunder, temperature
         pairs:
@@ -142,7 +162,9 @@ strands:
         terms: >-
           hurricane, typhoon, cyclone, tornado, tropical storm, storm surge, eye of the storm, haiyan, katrina, drought,
           wildfire, bushfire, heatwave, monsoon, natural hazard, natural disaster, extreme weather, el nino, saffir
-          simpson, beast from the east
+          simpson, beast from the east, twister, storm chaser, named storm, forest fire, flash flood, landslide,
+          avalanche, mudslide, dust storm, weather warning, weather hazard, primary effects, secondary effects, hazard
+          risk, cyclone shelter, somerset levels, boscastle
         weak: >-
           storm, disaster, hazard, blizzard
         pairs:
@@ -159,7 +181,8 @@ strands:
           meander, oxbow, ox bow, tributary, confluence, estuary, floodplain, flood plain, levee, river source, source
           to mouth, river mouth, upper course, lower course, drainage basin, watershed, hydrograph, v shaped valley,
           plunge pool, interlocking spurs, flood defence, thames barrier, longest river, ganges, mississippi, severn,
-          river bed, downstream
+          river bed, downstream, river course, middle course, river bank, river erosion, river features, river model,
+          saltation, slip off slope, river cliff, lag time, catchment, high force, yangtze, danube
         weak: >-
           river, stream, waterfall, flood, delta, gorge, weir, dam, thames, nile, brook
         pairs:
@@ -175,7 +198,10 @@ strands:
         terms: >-
           water cycle, hydrological cycle, precipitation, run off, runoff, groundwater, infiltration, aquifer,
           reservoir, water table, water treatment, sewage works, water supply, water scarcity, where rain comes from,
-          irrigation, desalination, cloud in a jar
+          irrigation, desalination, cloud in a jar, water cycle in a bag, rain cloud experiment, shaving foam cloud,
+          journey of a raindrop, how rain forms, surface runoff, percolation, throughflow, interception, drinking water
+          supply, water shortage, water stress, water transfer, borehole, water tower, pumping station, wateraid,
+          hosepipe ban
         weak: >-
           evaporation, condensation, tap water, drain, lake
         order:
@@ -191,7 +217,9 @@ strands:
         terms: >-
           coastal erosion, coastline, longshore drift, groyne, sea wall, sea defence, headland, sea stack, arch and
           stack, wave cut platform, sand dune, salt marsh, tombolo, swash, backwash, hydraulic action, rock armour,
-          gabion, managed retreat, holderness, durdle door, old harry, lulworth, spurn, shingle, peninsula, high tide
+          gabion, managed retreat, holderness, durdle door, old harry, lulworth, spurn, shingle, peninsula, high tide,
+          coastal landform, coastal management, beach nourishment, revetment, constructive wave, destructive wave,
+          marram grass, happisburgh, mappleton, chesil, flamborough, low tide, tide table
         weak: >-
           coast, cliff, beach, tide, bay, harbour, erosion, spit, seaside, lighthouse, island
         order:
@@ -207,7 +235,9 @@ strands:
         terms: >-
           mountain range, fold mountain, himalayas, everest, andes, alps, rockies, kilimanjaro, ben nevis, snowdon,
           scafell, yr wyddfa, altitude, plateau, limestone pavement, malham, stalactite, stalagmite, karst, weathering,
-          freeze thaw, grand canyon, sherpa, moorland, peat bog, landform, scree, cheddar gorge
+          freeze thaw, grand canyon, sherpa, moorland, peat bog, landform, scree, cheddar gorge, mountain formation,
+          highest mountain, three peaks, matterhorn, mont blanc, pyrenees, tree line, snow line, clints and grykes,
+          sinkhole, cavern, upland, lowland
         weak: >-
           mountain, hill, valley, summit, peak, cave, ridge, moor
         pairs:
@@ -223,7 +253,9 @@ strands:
         terms: >-
           arctic, antarctic, antarctica, north pole, south pole, polar regions, glacier, glaciation, glacial, iceberg,
           ice sheet, ice cap, tundra, permafrost, inuit, svalbard, greenland, corrie, arete, moraine, drumlin, u shaped
-          valley, fjord, ribbon lake, crevasse, hot and cold places
+          valley, fjord, ribbon lake, crevasse, hot and cold places, arctic tundra, research station, british antarctic
+          survey, antarctic treaty, ice shelf, sea ice, meltwater, hanging valley, pyramidal peak, erratic boulder,
+          tarn, lapland, sami people, alaska
         weak: >-
           polar, igloo, ice age, frozen planet, penguin
         pairs:
@@ -239,7 +271,9 @@ strands:
         terms: >-
           volcano, volcanoes, volcanic, earthquake, tectonic, plate boundary, plate margin, magma, lava, eruption, ring
           of fire, richter, epicentre, seismograph, tsunami, subduction, pangaea, continental drift, fault line, san
-          andreas, etna, vesuvius, krakatoa, pyroclastic, geyser, layers of the earth, dormant, aftershock
+          andreas, etna, vesuvius, krakatoa, pyroclastic, geyser, layers of the earth, dormant, aftershock, plate
+          tectonics, shield volcano, composite volcano, supervolcano, mount st helens, eyjafjallajokull, seismic,
+          tremor, constructive margin, destructive margin, caldera, ash cloud
         weak: >-
           erupt, crust, mantle, core, plate, crater
         order:
@@ -255,7 +289,9 @@ strands:
         terms: >-
           biome, rainforest, rain forest, amazon rainforest, emergent layer, understorey, deforestation, palm oil,
           sahara, gobi, atacama, savannah, savanna, grassland, taiga, desertification, sahel, oasis, climate zone,
-          vegetation belt, great barrier reef, mangrove, borneo, bedouin, slash and burn, yanomami
+          vegetation belt, great barrier reef, mangrove, borneo, bedouin, slash and burn, yanomami, hot desert, thar
+          desert, kalahari, congo basin, steppe, prairie, boreal forest, rainforest layers, forest floor layer,
+          selective logging, great green wall, cattle ranching
         weak: >-
           desert, jungle, amazon, canopy, tropical, temperate, coral reef
         order:
@@ -271,7 +307,9 @@ strands:
         terms: >-
           climate change, global warming, greenhouse effect, greenhouse gas, carbon footprint, sea level rise, rising
           sea levels, carbon emissions, net zero, ice core, paris agreement, plastic pollution, garbage patch, air
-          pollution, microplastic, sustainability, rewilding, acid rain, landfill, mitigation
+          pollution, microplastic, sustainability, rewilding, acid rain, landfill, mitigation, climate crisis, melting
+          ice caps, carbon capture, carbon sink, carbon neutral, ozone layer, milankovitch, ipcc, cop summit, coral
+          bleaching, ocean plastic, smog, afforestation, tuvalu, environmental impact
         weak: >-
           pollution, environment, recycling, sustainable, conservation
         pairs:
@@ -287,7 +325,9 @@ strands:
         terms: >-
           settlement, land use, urbanisation, urban, rural, megacity, suburb, cbd, inner city, green belt, brownfield,
           greenfield, regeneration, gentrification, urban sprawl, favela, shanty town, squatter settlement, dharavi,
-          lagos, mumbai, town planning, burgess model, commuter, congestion, housing estate, village town city
+          lagos, mumbai, town planning, burgess model, commuter, congestion, housing estate, village town city, linear
+          settlement, nucleated, dispersed settlement, conurbation, counter urbanisation, rural urban migration, central
+          business district, new town, garden city, zoning, urban change, sustainable city
         weak: >-
           city, town, hamlet, countryside, slum, rio
         order:
@@ -304,7 +344,9 @@ strands:
           population pyramid, population density, birth rate, death rate, demographic transition, life expectancy,
           ageing population, push and pull factors, one child policy, overpopulation, hdi, gni, development gap, lic,
           hic, nee, newly emerging economy, infant mortality, gapminder, dollar street, brandt line, densely populated,
-          development indicators
+          development indicators, world population, population growth, population distribution, sparsely populated, dtm,
+          fertility rate, literacy rate, gdp per capita, economic migrant, remittance, developing country, uneven
+          development, hans rosling, 100 people village
         weak: >-
           population, migration, development, gdp, aid, emigrate
         pairs:
@@ -321,7 +363,9 @@ strands:
           food miles, imports, exports, import and export, supply chain, globalisation, trade route, container ship,
           container port, fairtrade, fair trade, country of origin, where food comes from, arable, pastoral farming,
           primary sector, tertiary, quaternary, tourism, ecotourism, transnational, tnc, deindustrialisation, panama
-          canal, suez canal, made in china
+          canal, suez canal, made in china, global trade, world trade, shipping route, cash crop, raw materials,
+          economic activity, secondary sector, employment structure, fast fashion, journey of a banana, hill farming,
+          multiplier effect
         weak: >-
           trade, farming, industry, port, cargo, crop, economy
         pairs:
@@ -337,7 +381,9 @@ strands:
         terms: >-
           natural resources, renewable energy, non renewable, fossil fuel, wind farm, wind turbine, solar farm,
           hydroelectric, tidal power, geothermal, fracking, energy mix, energy security, food security, oil rig, power
-          station, resource management, three gorges, dinorwig, open cast
+          station, resource management, three gorges, dinorwig, open cast, energy resources, energy sources, renewables,
+          wind power, solar power, hydro power, wave power, offshore wind, north sea oil, natural gas, biofuel, energy
+          gap, water footprint, rare earth, finite resources, whitelee
         weak: >-
           renewable, quarry, mining, coal, oil, resource
         pairs:
@@ -356,7 +402,8 @@ strands:
           map reading, os map, ordnance survey, grid reference, grid ref, six figure, four figure, contour lines, map
           symbols, map key, sketch map, treasure map, drew a map, aerial photo, aerial view, bird's eye view, google
           earth, google maps, street view, satellite image, gis, digimap, trig point, spot height, road atlas, tube map,
-          eastings, northings, choropleth
+          eastings, northings, choropleth, map skills, map making, mapwork, map work, grid square, scale bar, explorer
+          map, landranger, relief map, topographic, map of the garden, map of my room, street map, cartography
         weak: >-
           map, key, scale, contour, route, plan, legend
         pairs:
@@ -372,7 +419,9 @@ strands:
         terms: >-
           compass points, compass directions, compass rose, north south east west, never eat shredded wheat, cardinal
           points, north east, south west, north west, south east, geocache, geocaching, what3words, navigator, which way
-          is north, take a bearing, waymarker, satnav
+          is north, take a bearing, waymarker, satnav, points of the compass, eight points, nesw, naughty elephants,
+          using a compass, map and compass, compass bearing, magnetic north, true north, due north, facing south, silva
+          compass, set the map, navigator badge, navigation skills, fingerpost, finding north, geocached
         weak: >-
           compass, navigate, north, south, east, west, direction, orienteering, gps, signpost
         order:
@@ -388,7 +437,10 @@ strands:
         terms: >-
           fieldwork, field work, field sketch, traffic survey, traffic count, pedestrian count, land use survey,
           environmental quality survey, beach profile, clinometer, ranging pole, field studies council, river velocity,
-          bradshaw model, geographical enquiry, footfall, shop survey, pebble size
+          bradshaw model, geographical enquiry, footfall, shop survey, pebble size, fieldwork enquiry, fieldwork write
+          up, river study, river fieldwork, urban fieldwork, coastal fieldwork, flow meter, river depth, channel width,
+          bipolar survey, litter survey, noise survey, land use map, systematic sampling, stratified sampling, fsc,
+          sound map
         weak: >-
           survey, field trip, questionnaire, sampling, site
         order:

@@ -14,7 +14,9 @@ strands:
           history, historical, historian, horrible histories, story of the world, our island story, homeschool history,
           you're dead to me, greg jenner, lucy worsley, dan snow, history hit, english heritage, cadw, historic
           scotland, re-enactment, reenactment, living history, olden days, british museum, oversimplified, mysteries in
-          time
+          time, historic house, historic royal palaces, absolute history, rest is history, history lesson, history
+          project, history club, ks3 history, time travellers, history of the world, ruth goodman, tony robinson, dk
+          eyewitness history, handling collection, costumed guide
         weak: >-
           museum, national trust, the past, ancient, century, stately home, heritage, ruins, long ago
       - id: evidence
@@ -28,7 +30,9 @@ strands:
           primary source, secondary source, artefact, archaeology, archaeologist, archaeological dig, time team, young
           archaeologists, mudlarking, metal detecting, provenance, chronology, book of centuries, bc and ad, bce, source
           analysis, how useful is source, digging for britain, change and continuity, excavation, clay pipe, historical
-          interpretation
+          interpretation, timeline cards, history timeline, eyewitness account, historical source, historiography,
+          potsherd, test pit, stratigraphy, finds liaison, national archives, handling box, anachronism, cause and
+          consequence, historical significance
         weak: >-
           timeline, source, evidence, chronological, archive, era, decade, dig
         pairs:
@@ -45,7 +49,9 @@ strands:
           family tree, family history, ancestor, ancestry, genealogy, great grandad, great grandma, when grandma was
           little, when grandad was a boy, old photos, old toys, toys from the past, then and now, living memory, oral
           history, rotary phone, cassette, typewriter, shillings, mangle, washboard, museum of childhood, back in time
-          for, 1950s, 1960s, 1970s, 1980s, old fashioned
+          for, 1950s, 1960s, 1970s, 1980s, old fashioned, great grandparents, when nana was little, when i was little,
+          black and white photos, old money, sixpence, tin bath, outside toilet, gramophone, floppy disk, seaside in the
+          past
         weak: >-
           grandad, childhood, generation, memories, time capsule, vinyl
         order:
@@ -61,7 +67,9 @@ strands:
         terms: >-
           local history, blue plaque, heritage trail, heritage open day, record office, parish records, old census,
           gravestone, headstone, old maps, town museum, listed building, almshouse, manor house, st fagans, weald and
-          downland, tithe map, history of our town, how our street used to look
+          downland, tithe map, history of our town, how our street used to look, local museum, local archives, local
+          historian, history society, old photographs of the town, street name origins, house history, guildhall, market
+          cross, old railway line, window tax, history walk, town trail, village history, date stone, folk museum
         weak: >-
           census, graveyard, used to be, monument, plaque, statue
       - id: significant-people
@@ -75,7 +83,9 @@ strands:
           florence nightingale, mary seacole, crimean war, lady with the lamp, grace darling, edith cavell, helen
           keller, louis braille, elizabeth fry, captain cook, christopher columbus, ibn battuta, marco polo, magellan,
           shackleton, captain scott, amundsen, matthew henson, william caxton, joan of arc, blackbeard, fantastically
-          great women, learie constantine
+          great women, learie constantine, scutari, anne bonny, grace o'malley, vasco da gama, zheng he, sacagawea,
+          pocahontas, edmund hillary, tenzing, endurance expedition, betsi cadwaladr, historical figure, famous
+          victorians
         weak: >-
           little people big dreams, explorer, pirate, famous people, biography
         pairs:
@@ -92,7 +102,8 @@ strands:
           titanic, wright brothers, first flight, amelia earhart, amy johnson, moon landing, neil armstrong, apollo 11,
           yuri gagarin, stephenson's rocket, steam railway, steam train, railway museum, transport museum, penny
           farthing, alexander graham bell, printing press, gutenberg, concorde, cutty sark, horse and cart, montgolfier,
-          logie baird, carpathia
+          logie baird, carpathia, first aeroplane, first car, model t, history of flight, history of transport, flying
+          scotsman, stagecoach, tramway museum, telegram, telegraph, marconi, hindenburg
         weak: >-
           invention, inventor, edison, voyage, shipwreck
         order:
@@ -108,7 +119,9 @@ strands:
         terms: >-
           great fire, fire of london, 1666, 1665, pudding lane, samuel pepys, pepys, thomas farriner, christopher wren,
           great plague, plague doctor, eyam, fire hooks, leather buckets, vlad and the great fire, buried his cheese,
-          bills of mortality
+          bills of mortality, great fire of london, gfol, bakery fire, thomas farynor, lord mayor bludworth, bucket
+          chain, fire squirt, firebreak, rebuilding london, old st paul's, john evelyn, plague village, plague pit,
+          plague mask, bring out your dead, cross on the door, toby and the great fire, magic grandad
         weak: >-
           the monument, plague
         order:
@@ -127,7 +140,8 @@ strands:
           stone age, bronze age, iron age, neolithic, mesolithic, palaeolithic, hunter gatherer, stonehenge, skara brae,
           avebury, stone circle, long barrow, hillfort, hill fort, roundhouse, flint knapping, hand axe, arrowhead,
           caveman, cavemen, neanderthal, celts, druid, butser, cheddar man, amesbury archer, creswell crags, otzi,
-          crannog, prehistory, early humans
+          crannog, prehistory, early humans, quern, sarsen, henge, barrow mound, beaker people, maiden castle, grimes
+          graves, flag fen, must farm, broch, lascaux, woad, torc
         weak: >-
           flint, cave painting, mammoth, prehistoric, celtic, tribe
         order:
@@ -144,7 +158,8 @@ strands:
           romans, roman empire, roman britain, ancient rome, roman army, roman villa, roman baths, roman fort, hadrian's
           wall, vindolanda, housesteads, boudicca, boudica, iceni, julius caesar, claudius, nero, augustus, centurion,
           legionary, gladiator, colosseum, amphitheatre, aqueduct, hypocaust, strigil, toga, testudo, pompeii, romulus,
-          fishbourne, caerleon, verulamium, londinium, hannibal
+          fishbourne, caerleon, verulamium, londinium, hannibal, mary beard, rotten romans, caligula, spartacus,
+          caractacus, herculaneum, chedworth, watling street, roman road, roman soldier, roman republic
         weak: >-
           roman, emperor, legion, chariot, mosaic
         order:
@@ -160,7 +175,9 @@ strands:
         terms: >-
           anglo saxon, anglo-saxon, saxon, sutton hoo, staffordshire hoard, alfred the great, king alfred, athelstan,
           aethelflaed, wessex, mercia, northumbria, offa, bede, jutes, picts, west stow, wergild, witan, thane, mead
-          hall, edward the confessor, dark ages, burh, ship burial
+          hall, edward the confessor, dark ages, burh, ship burial, angles and saxons, heptarchy, raedwald, hengist,
+          king offa, offa's dyke, lady of the mercians, anglo saxon chronicle, alfred jewel, jarrow hall, ceorl, moot,
+          hue and cry, smashing saxons, sutton hoo helmet
         weak: >-
           wattle and daub, hoard, beowulf, runes
         pairs:
@@ -176,7 +193,8 @@ strands:
         terms: >-
           viking, jorvik, longship, longboat, longhouse, danelaw, danegeld, norse, norsemen, lindisfarne raid, futhark,
           leif erikson, erik the red, cnut, canute, guthrum, berserker, valhalla, odin, hnefatafl, eric bloodaxe, shield
-          wall, up helly aa
+          wall, up helly aa, vicious vikings, viking raid, viking runes, norse gods, norse mythology, asgard, yggdrasil,
+          ragnar, great heathen army, vinland, jarl, thrall, coppergate, sweyn forkbeard, drinking horn
         weak: >-
           runes, thor, loki, raid, saga, lindisfarne
         pairs:
@@ -195,7 +213,8 @@ strands:
           ancient egypt, egyptian, pharaoh, tutankhamun, king tut, howard carter, mummify, mummified, mummification,
           mummies, sarcophagus, canopic jar, hieroglyph, hieroglyphics, cartouche, papyrus, rosetta stone, sphinx, giza,
           valley of the kings, cleopatra, hatshepsut, ramesses, nefertiti, anubis, osiris, horus, scarab, shaduf,
-          natron, shabti
+          natron, shabti, egyptology, awful egyptians, akhenaten, khufu, book of the dead, weighing of the heart, senet,
+          death mask, amulet, obelisk
         weak: >-
           pyramid, tomb, egypt, nile, embalm
         pairs:
@@ -211,7 +230,9 @@ strands:
         terms: >-
           ancient greece, ancient greek, greeks, sparta, spartan, athenian, parthenon, acropolis, hoplite, trireme,
           phalanx, trojan horse, trojan war, battle of marathon, thermopylae, alexander the great, minoan, knossos,
-          mycenae, ancient olympics, city state, pericles, agora, zeus, athena, poseidon, greek gods, oracle of delphi
+          mycenae, ancient olympics, city state, pericles, agora, zeus, athena, poseidon, greek gods, oracle of delphi,
+          groovy greeks, greek vase, amphora, chiton, helot, leonidas, salamis, ostracism, elgin marbles, herodotus,
+          peloponnesian
         weak: >-
           athens, greek myth, minotaur, troy, socrates, olympus
         pairs:
@@ -227,7 +248,9 @@ strands:
         terms: >-
           mesopotamia, sumer, sumerian, cuneiform, ziggurat, babylon, hammurabi, assyrian, gilgamesh, fertile crescent,
           indus valley, mohenjo daro, harappa, shang dynasty, oracle bones, fu hao, ancient china, terracotta army,
-          terracotta warriors, qin, han dynasty, phoenician, persian empire, clay tablet
+          terracotta warriors, qin, han dynasty, phoenician, persian empire, clay tablet, royal game of ur, akkadian,
+          sargon, nebuchadnezzar, nineveh, ashurbanipal, hanging gardens, seven wonders, hittite, cyrus the great, first
+          emperor of china, cylinder seal, first cities, ancient civilisation
         weak: >-
           civilisation, dynasty, great wall
         pairs:
@@ -243,7 +266,8 @@ strands:
         terms: >-
           mayan, the maya, ancient maya, maya civilisation, aztec, inca, chichen itza, tikal, tenochtitlan, machu
           picchu, montezuma, moctezuma, cortes, conquistador, pok a tok, quipu, chinampa, quetzalcoatl, mesoamerica,
-          olmec, pakal, stelae
+          olmec, pakal, stelae, angry aztecs, incredible incas, maya glyphs, maya calendar, maya gods, palenque, copan,
+          teotihuacan, atahualpa, pizarro, cusco, nazca, popol vuh, jaguar warrior
         weak: >-
           glyph, codex, cacao, sacrifice
         pairs:
@@ -259,7 +283,9 @@ strands:
         terms: >-
           kingdom of benin, benin bronzes, oba, mansa musa, mali empire, timbuktu, songhai, great zimbabwe, aksum, house
           of wisdom, islamic golden age, early islamic civilisation, abbasid, caliph, silk road, genghis khan, mongol,
-          mughal, akbar, ottoman, samurai, shogun, ming dynasty, qing, byzantine, constantinople
+          mughal, akbar, ottoman, samurai, shogun, ming dynasty, qing, byzantine, constantinople, edo people, ancient
+          benin, ashanti, kingdom of kush, nubia, shah jahan, babur, aurangzeb, suleiman, kublai khan, al andalus,
+          feudal japan
         weak: >-
           baghdad, benin, empire, sultan
         pairs:
@@ -277,7 +303,9 @@ strands:
         terms: >-
           1066, battle of hastings, normans, norman conquest, william the conqueror, harold godwinson, king harold,
           hardrada, bayeux tapestry, domesday, doomsday book, harrying of the north, feudal system, feudalism, hereward,
-          battle abbey, senlac, william of normandy, bishop odo
+          battle abbey, senlac, william of normandy, bishop odo, fyrd, housecarl, edgar atheling, tostig, fulford,
+          pevensey landing, lanfranc, william rufus, domesday book, forest laws, murdrum, arrow in the eye, stormin
+          normans, norman england, norman invasion, claimants to the throne, witenagemot
         weak: >-
           norman, hastings, stamford bridge, conquest
         order:
@@ -293,7 +321,9 @@ strands:
         terms: >-
           castle, motte and bailey, portcullis, drawbridge, moat, battlements, arrow slit, murder hole, garderobe,
           gatehouse, siege, trebuchet, joust, jousting, chainmail, chain mail, suit of armour, heraldry, chivalry,
-          squire, tower of london, royal armouries, kenilworth, bodiam, caernarfon, ramparts
+          squire, tower of london, royal armouries, kenilworth, bodiam, caernarfon, ramparts, concentric castle, curtain
+          wall, barbican, crenellation, battering ram, siege tower, great hall, beefeater, gauntlet, oubliette, warwick
+          castle
         weak: >-
           knight, armour, keep, dungeon, turret, coat of arms, catapult, banquet
         pairs:
@@ -310,7 +340,8 @@ strands:
           medieval, middle ages, black death, bubonic, peasants revolt, wat tyler, magna carta, king john, runnymede,
           thomas becket, crusade, saladin, lionheart, hundred years war, agincourt, wars of the roses, richard iii,
           princes in the tower, plantagenet, eleanor of aquitaine, empress matilda, serf, villein, robert the bruce,
-          william wallace, bannockburn, glyndwr, de montfort, trial by ordeal
+          william wallace, bannockburn, glyndwr, de montfort, trial by ordeal, henry ii, henry v, edward i, three field
+          system, tithe barn, knights templar, yorkist, lancastrian, crecy, measly middle ages
         weak: >-
           peasant, baron, abbey, monastery, longbow, guild, plague
         order:
@@ -327,7 +358,9 @@ strands:
           tudor, henry viii, henry the eighth, henry 8th, henry vii, six wives, anne boleyn, catherine of aragon, jane
           seymour, anne of cleves, elizabeth i, elizabethan, bloody mary, mary queen of scots, lady jane grey, armada,
           francis drake, walter raleigh, mary rose, hampton court, hever, kentwell, bosworth, reformation, dissolution
-          of the monasteries, wolsey, thomas cromwell, break with rome, golden hinde, divorced beheaded
+          of the monasteries, wolsey, thomas cromwell, break with rome, golden hinde, divorced beheaded, catherine
+          howard, catherine parr, edward vi, thomas more, pilgrimage of grace, field of the cloth of gold, babington
+          plot, walsingham's spies, john blanke, terrible tudors, elizabethan settlement
         weak: >-
           beheaded, ruff, renaissance, heir, monarch
         order:
@@ -344,7 +377,8 @@ strands:
           stuarts, gunpowder plot, guy fawkes, catesby, 1605, james i, charles i, charles ii, english civil war,
           roundhead, cavalier, oliver cromwell, new model army, naseby, edgehill, sealed knot, puritan, glorious
           revolution, divine right, witch trials, pendle witches, witchfinder, mayflower, interregnum, levellers,
-          pikemen
+          pikemen, slimy stuarts, royalist, parliamentarian, ship money, marston moor, prince rupert, lord protector,
+          regicide, william and mary, william of orange, pilgrim fathers, monteagle
         weak: >-
           civil war, restoration, bonfire night, treason, musket, cromwell
         order:
@@ -363,7 +397,9 @@ strands:
           georgian, regency, george iii, jacobite, bonnie prince charlie, culloden, highland clearances, french
           revolution, bastille, guillotine, marie antoinette, robespierre, napoleon, battle of waterloo, battle of
           trafalgar, admiral nelson, hms victory, boston tea party, war of independence, american revolution, george
-          washington, highwayman, dick turpin, act of union
+          washington, highwayman, dick turpin, act of union, gorgeous georgians, declaration of independence, reign of
+          terror, louis xvi, sans culottes, tennis court oath, duke of wellington, napoleonic, redcoat, benjamin
+          franklin, thomas jefferson, south sea bubble
         weak: >-
           revolution, enlightenment, smuggler, waterloo
         order:
@@ -380,7 +416,8 @@ strands:
           industrial revolution, cotton mill, mill workers, spinning jenny, arkwright, james watt, brunel, ironbridge,
           blists hill, quarry bank, black country museum, black country living museum, beamish, big pit, coal mine, pit
           pony, child labour, factory act, luddite, navvies, new lanark, saltaire, back to backs, ss great britain,
-          peterloo, chartist, tolpuddle, cottage industry
+          peterloo, chartist, tolpuddle, cottage industry, industrialisation, spinning mule, flying shuttle, water
+          frame, newcomen, cromford, apprentice house, mining museum, enclosure acts, turnpike, wedgwood
         weak: >-
           mill, factory, steam engine, canal, miner, loom
         pairs:
@@ -396,7 +433,9 @@ strands:
         terms: >-
           victorian, queen victoria, prince albert, workhouse, chimney sweep, ragged school, dunce cap, barnardo, lord
           shaftesbury, great exhibition, crystal palace 1851, osborne house, scullery maid, dolly tub, penny black,
-          bathing machine, poor law, edwardian, below stairs, jack the ripper, potato famine, great stink
+          bathing machine, poor law, edwardian, below stairs, jack the ripper, potato famine, great stink, vile
+          victorians, victorian school, victorian christmas, street urchin, oakum, gruel, posser, carbolic, zoetrope,
+          magic lantern, bazalgette, mudlark children, disraeli, gladstone
         weak: >-
           servant, slate, cane, orphan, butler
         pairs:
@@ -413,7 +452,9 @@ strands:
           british empire, slave trade, slavery, enslaved, triangular trade, middle passage, abolition, abolitionist,
           wilberforce, equiano, mary prince, harriet tubman, underground railroad, east india company, british raj,
           partition of india, amritsar massacre, colonialism, colonisation, decolonisation, scramble for africa, boer
-          war, colston, olusoga, salt march, toussaint
+          war, colston, olusoga, salt march, toussaint, transatlantic slave, slave ship, thomas clarkson, frederick
+          douglass, indian mutiny, sepoy, mau mau, opium war, cecil rhodes, imperialism, american civil war,
+          emancipation
         weak: >-
           empire, colony, plantation, gandhi, independence
         order:
@@ -429,7 +470,9 @@ strands:
         terms: >-
           suffragette, suffragist, pankhurst, emily davison, millicent fawcett, votes for women, cat and mouse act,
           civil rights movement, rosa parks, martin luther king, malcolm x, ruby bridges, bus boycott, segregation, jim
-          crow, little rock, apartheid, nelson mandela, black history, sophia duleep singh, match girls, freedom riders
+          crow, little rock, apartheid, nelson mandela, black history, sophia duleep singh, match girls, freedom riders,
+          deeds not words, emmeline, wspu, women's suffrage, force feeding, i have a dream, selma, emmett till,
+          claudette colvin, brown v board, black panthers, march on washington, paul stephenson, sojourner truth
         weak: >-
           suffrage, protest, boycott, hunger strike
         pairs:
@@ -446,7 +489,8 @@ strands:
           first world war, world war one, world war 1, world war i, ww1, wwi, great war, trenches, trench foot, somme,
           ypres, passchendaele, gallipoli, western front, no man's land, armistice, franz ferdinand, schlieffen,
           christmas truce, walter tull, kitchener, haig, pals battalion, zeppelin, 1914, 1918, war memorial, triple
-          entente, shell shock
+          entente, shell shock, menin gate, flanders, verdun, jutland, mustard gas, duckboard, over the top,
+          munitionette, unknown warrior, war graves, lusitania, conscientious objector
         weak: >-
           trench, remembrance, poppy, soldier, cenotaph, conscription
         order:
@@ -463,7 +507,8 @@ strands:
           weimar, treaty of versailles, hyperinflation, stresemann, munich putsch, reichstag, enabling act, hitler,
           nazi, hitler youth, gestapo, goebbels, night of the long knives, mussolini, fascism, stalin, lenin, bolshevik,
           russian revolution, tsar, rasputin, league of nations, appeasement, wall street crash, great depression, new
-          deal, prohibition, jarrow
+          deal, prohibition, jarrow, third reich, nazi germany, spartacist, kapp putsch, dawes plan, anschluss,
+          sudetenland, munich agreement, chamberlain, romanov, trotsky, gulag, five year plan, roaring twenties
         weak: >-
           dictator, propaganda, 1920s, 1930s
         order:
@@ -480,7 +525,8 @@ strands:
           second world war, world war two, world war 2, world war ii, ww2, wwii, blitz, evacuee, rationing, ration book,
           air raid, anderson shelter, gas mask, dig for victory, home front, land girls, home guard, spitfire, battle of
           britain, dunkirk, d-day, d day, ve day, churchill, bletchley, pearl harbor, hiroshima, luftwaffe, imperial war
-          museum, duxford, eden camp, doodlebug, wartime, 1940s
+          museum, duxford, eden camp, doodlebug, wartime, 1940s, el alamein, stalingrad, dambusters, lancaster bomber,
+          make do and mend, arp warden, war rooms, operation overlord, morrison shelter, woolton pie
         weak: >-
           war, evacuation, blackout, enigma, bomb, ration, medals
         order:
@@ -496,7 +542,9 @@ strands:
         terms: >-
           holocaust, shoah, anne frank, kindertransport, auschwitz, concentration camp, kristallnacht, warsaw ghetto,
           nuremberg laws, nicholas winton, schindler, bergen belsen, final solution, yellow star, secret annex, survivor
-          testimony
+          testimony, holocaust memorial day, holocaust survivor, death camp, extermination camp, treblinka, dachau,
+          theresienstadt, night of broken glass, einsatzgruppen, wannsee, yad vashem, beth shalom, stolpersteine,
+          windermere children, janusz korczak, miep gies, righteous among the nations, nuremberg trials, eva schloss
         weak: >-
           ghetto, persecution, genocide, antisemitism
       - id: cold-war
@@ -509,7 +557,9 @@ strands:
         terms: >-
           cold war, berlin wall, berlin airlift, iron curtain, cuban missile crisis, soviet union, ussr, truman
           doctrine, marshall plan, warsaw pact, khrushchev, gorbachev, kennedy, jfk, vietnam war, korean war, arms race,
-          space race, sputnik, detente, yalta, potsdam, nuclear bunker, mao, mccarthyism, prague spring
+          space race, sputnik, detente, yalta, potsdam, nuclear bunker, mao, mccarthyism, prague spring, checkpoint
+          charlie, stasi, east germany, berlin blockade, bay of pigs, brezhnev, glasnost, perestroika, domino theory,
+          viet cong, hungarian uprising, protect and survive
         weak: >-
           communism, superpower, nato, bunker
         order:
@@ -525,7 +575,10 @@ strands:
         terms: >-
           windrush, post-war britain, postwar, welfare state, beveridge, nye bevan, attlee, founding of the nhs, 1953
           coronation, elizabeth ii, swinging sixties, thatcher, miners strike, falklands, the troubles, suez crisis,
-          festival of britain, aberfan, decimalisation, three day week
+          festival of britain, aberfan, decimalisation, three day week, empire windrush, windrush generation, notting
+          hill riots, ugandan asians, winter of discontent, orgreave, greenham common, bloody sunday, good friday
+          agreement, harold wilson, prefab, national service, teddy boys, mods and rockers, beatlemania, 1966 world cup,
+          grunwick, poll tax riots
         weak: >-
           coronation, jubilee, kings and queens
         order:
@@ -542,7 +595,9 @@ strands:
           medicine through time, history of medicine, four humours, galen, hippocrates, vesalius, miasma, bloodletting,
           barber surgeon, edward jenner, john snow, broad street pump, joseph lister, old operating theatre, thackray,
           crime and punishment, bloody code, pillory, bow street runners, robert peel, gaol, whitechapel, american west,
-          oregon trail, homesteaders, gold rush, plains indians
+          oregon trail, homesteaders, gold rush, plains indians, william harvey, ambroise pare, robert koch, trepanning,
+          apothecary, public health act, health and the people, peelers, pentonville, newgate, ducking stool, little
+          bighorn, wild west
         weak: >-
           cholera, smallpox, stocks, leeches, pasteur, transportation
         pairs:

@@ -14,7 +14,9 @@ strands:
           religious education, religious studies, religion, religious, world religions, re lesson, re workbook, gcse rs,
           rs paper, rs revision, rve, rme, worldview, interfaith, multi faith, place of worship, holy book, sacred text,
           theology, truetube, my life my religion, monotheism, polytheism, abrahamic, baha'i, jain, zoroastrian, shinto,
-          rastafari
+          rastafari, faiths, different religions, different faiths, religious festival, religious symbols, places of
+          worship, religious education workbook, re today, natre, faith trail, belief system, comparative religion,
+          taoism, confucianism
         weak: >-
           faith, belief, worship, sacred, holy, god, pray, prayer, rs, spiritual
         pairs:
@@ -33,7 +35,9 @@ strands:
           bible, bible story, old testament, genesis, exodus, noah's ark, adam and eve, garden of eden, david and
           goliath, jonah and the whale, lions den, moses, burning bush, ten plagues, coat of many colours, tower of
           babel, abraham and sarah, cain and abel, king solomon, psalm, memory verse, scripture, veggietales, ten
-          commandments, creation story, book of ruth
+          commandments, creation story, book of ruth, children's bible, bible study, bible reading, bible verse, bible
+          club, devotions, noah and the flood, jericho, samson, elijah, bulrushes, jacob and esau, israelites, promised
+          land, bibleproject, superbook
         weak: >-
           ark, prophet, covenant, verse, proverbs
         pairs:
@@ -50,7 +54,9 @@ strands:
           jesus, parable, good samaritan, prodigal son, lost sheep, loaves and fishes, feeding the 5000, feeding of the
           five thousand, water into wine, sermon on the mount, beatitudes, disciple, apostle, zacchaeus, lazarus, john
           the baptist, new testament, mark's gospel, pharisee, kingdom of god, love your neighbour, wise and foolish
-          builders, calming the storm
+          builders, calming the storm, gospel of luke, gospel of john, gospel of matthew, teachings of jesus, miracles
+          of jesus, walking on water, sheep and the goats, the sower, widow's mite, fishers of men, mary magdalene,
+          transfiguration, messiah, nazareth, turn the other cheek
         weak: >-
           gospel, miracle, galilee, forgiveness
         pairs:
@@ -67,7 +73,9 @@ strands:
           christian, christianity, sunday school, messy church, church service, vicar, priest, bishop, pope, holy
           communion, eucharist, sacrament, lord's prayer, holy spirit, holy trinity, incarnation, salvation, atonement,
           catholic, anglican, methodist, baptist, quaker, denomination, catechism, rosary, altar, pulpit, lectern,
-          sermon, harvest festival, pentecost, nicene creed, evangelism, liturgy, evensong
+          sermon, harvest festival, pentecost, nicene creed, evangelism, liturgy, evensong, our father, hail mary,
+          apostles creed, altar server, junior church, godly play, salvation army, orthodox church, church of england,
+          fruits of the spirit, bread and wine, patron saint
         weak: >-
           church, cathedral, chapel, font, saint, hymn, mass, cross, trinity, stained glass, grace
         pairs:
@@ -83,7 +91,9 @@ strands:
         terms: >-
           nativity, christmas story, baby jesus, mary and joseph, bethlehem, manger, three wise men, three kings, magi,
           frankincense, myrrh, angel gabriel, annunciation, advent wreath, advent candle, christingle, crib service,
-          epiphany, jesse tree, king herod, midnight mass, candlemas, st nicholas
+          epiphany, jesse tree, king herod, midnight mass, candlemas, st nicholas, birth of jesus, jesus was born,
+          nativity scene, nativity story, no room at the inn, innkeeper, star of bethlehem, shepherds and angels, virgin
+          mary, holy family, first christmas, meaning of christmas, nine lessons, las posadas
         weak: >-
           christmas, advent, shepherd, angel, carol service, stable
         order:
@@ -99,7 +109,9 @@ strands:
         terms: >-
           easter story, holy week, palm sunday, maundy thursday, good friday, ash wednesday, shrove tuesday, last
           supper, crucifixion, crucified, resurrection, empty tomb, stations of the cross, gethsemane, judas, pontius
-          pilate, easter garden, palm cross, ascension, paschal candle, passion play, giving up for lent
+          pilate, easter garden, palm cross, ascension, paschal candle, passion play, giving up for lent, easter sunday,
+          easter vigil, meaning of easter, crown of thorns, calvary, golgotha, doubting thomas, emmaus, risen christ,
+          jesus died, resurrection eggs, washing of the feet, thirty pieces of silver, lenten
         weak: >-
           easter, lent, hot cross bun
         order:
@@ -117,7 +129,9 @@ strands:
         terms: >-
           islam, muslim, mosque, masjid, quran, qur'an, koran, allah, prophet muhammad, five pillars, shahadah, salah,
           salat, zakat, wudu, imam, minaret, mihrab, qibla, prayer mat, call to prayer, adhan, hijab, halal, surah,
-          hadith, sunnah, seerah, madrasah, tawhid, sunni, shia, jummah, dua, 99 names, hifz, ummah, islamic studies
+          hadith, sunnah, seerah, madrasah, tawhid, sunni, shia, jummah, dua, 99 names, hifz, ummah, islamic studies,
+          tajweed, juz amma, bismillah, fajr, dhuhr, maghrib, khutbah, muezzin, hijrah, akhirah, risalah, jibril, qaida,
+          ayah, sahaba
         weak: >-
           islamic, prophet, crescent
         pairs:
@@ -132,7 +146,9 @@ strands:
           - Studying the Islamic year involves what each observance remembers and how it is kept by Muslims.
         terms: >-
           ramadan, ramadhan, eid, eid al fitr, eid ul adha, eid al adha, eid mubarak, iftar, suhoor, sehri, sawm,
-          taraweeh, laylat al qadr, night of power, qurbani, ashura, sadaqah, breaking the fast, moon sighting
+          taraweeh, laylat al qadr, night of power, qurbani, ashura, sadaqah, breaking the fast, moon sighting, ramadan
+          calendar, ramadan lantern, ramadan kareem, ramadan moon, eid prayers, eid card, eidi, eid ul fitr, first fast,
+          half day fast, roza, zakat al fitr, fitrana, dhul hijjah, day of arafah, muharram, mawlid, itikaf
         weak: >-
           fasting, dates, good deeds
         pairs:
@@ -148,7 +164,8 @@ strands:
         terms: >-
           judaism, jewish, synagogue, shul, torah, rabbi, shabbat, sabbath, challah, havdalah, kiddush, kosher, kashrut,
           kippah, tallit, tefillin, mezuzah, shema, star of david, ner tamid, bimah, yad, talmud, tenakh, mitzvot,
-          tikkun olam, cheder
+          tikkun olam, cheder, shabbos, torah scroll, parsha, siddur, tzedakah, tzitzit, yarmulke, minyan, shekhinah,
+          pikuach nefesh, reform judaism, hashem, aron hakodesh
         weak: >-
           scroll, jews, orthodox
         pairs:
@@ -164,7 +181,8 @@ strands:
         terms: >-
           hanukkah, chanukah, hanukah, menorah, hanukkiah, dreidel, latkes, maccabees, passover, pesach, seder, matzah,
           haggadah, charoset, afikomen, purim, hamantaschen, queen esther, rosh hashanah, shofar, yom kippur, sukkot,
-          sukkah, shavuot, simchat torah, tu bishvat
+          sukkah, shavuot, simchat torah, tu bishvat, chanukiah, shamash, sufganiyot, seder plate, matzo, chametz, four
+          questions, megillah, haman, mordechai, lulav, etrog, tashlich, jewish new year, day of atonement
         weak: >-
           apples and honey, gelt
         pairs:
@@ -180,7 +198,8 @@ strands:
         terms: >-
           hindu, hinduism, mandir, puja, aarti, arti, murti, brahman, brahma, vishnu, shiva, ganesh, ganesha, krishna,
           lakshmi, saraswati, durga, trimurti, atman, moksha, samsara, bhagavad gita, vedas, mahabharata, aum, prasad,
-          ahimsa, neasden temple, sanatan
+          ahimsa, neasden temple, sanatan, hindu temple, hindu gods, parvati, kali, arjuna, upanishads, gayatri mantra,
+          shloka, bhajan, darshan, tilak, hare krishna
         weak: >-
           karma, dharma, reincarnation, temple, shrine, deity, om
         pairs:
@@ -195,7 +214,9 @@ strands:
           - Studying a festival involves its story, its customs and what these mean to the people who keep it.
         terms: >-
           diwali, divali, deepavali, diya, diva lamp, rama and sita, ravana, hanuman, ramayana, holi, holika, prahlad,
-          navratri, dussehra, raksha bandhan, rakhi, janmashtami, ganesh chaturthi, festival of lights, pongal
+          navratri, dussehra, raksha bandhan, rakhi, janmashtami, ganesh chaturthi, festival of lights, pongal, diwali
+          story, diwali lamp, diwali lights, divas, rangoli pattern, lakshmi puja, lord rama, ayodhya, festival of
+          colours, holi powder, gulal, durga puja, shivaratri, ganpati, onam, annakut, rath yatra
         weak: >-
           rangoli, garba, mehndi
         pairs:
@@ -211,7 +232,8 @@ strands:
         terms: >-
           sikh, sikhism, sikhi, gurdwara, guru nanak, guru gobind singh, guru granth sahib, langar, five ks, 5 ks,
           khalsa, kesh, kangha, kirpan, kachera, khanda, ik onkar, mool mantar, waheguru, vaisakhi, baisakhi, sewa,
-          seva, golden temple, nagar kirtan, bandi chhor, gurpurab, nishan sahib, granthi
+          seva, golden temple, nagar kirtan, bandi chhor, gurpurab, nishan sahib, granthi, panj pyare, amritdhari,
+          japji, ardas, kirtan, karah prasad, chauri, rumalla, harmandir sahib, ten gurus, patka, dastar
         weak: >-
           guru, turban, kara, amritsar
         pairs:
@@ -227,7 +249,8 @@ strands:
         terms: >-
           buddha, buddhism, buddhist, siddhartha, four noble truths, eightfold path, nirvana, nibbana, dukkha, anicca,
           five precepts, sangha, dhamma, bodhi tree, bodhisattva, wesak, vesak, dalai lama, stupa, vihara, prayer wheel,
-          prayer flags, jataka, theravada, mahayana, three jewels, metta, samye ling
+          prayer flags, jataka, theravada, mahayana, three jewels, metta, samye ling, four sights, middle way, anatta,
+          karuna, tripitaka, triratna, parinirvana, kisa gotami, alms bowl, peace pagoda, buddhist centre, sand mandala
         weak: >-
           enlightenment, meditation, monk, mandala, lotus, zen, impermanence
         pairs:
@@ -245,7 +268,9 @@ strands:
         terms: >-
           baptism, baptise, christening, godparent, first communion, bar mitzvah, bat mitzvah, aqiqah, naming ceremony,
           rite of passage, nikah, chuppah, wedding vows, funeral rites, sacred thread, amrit ceremony, pilgrimage, hajj,
-          umrah, mecca, makkah, kaaba, lourdes, walsingham, varanasi, western wall, kumbh mela
+          umrah, mecca, makkah, kaaba, lourdes, walsingham, varanasi, western wall, kumbh mela, baptised, christened,
+          believer's baptism, confirmation class, first holy communion, brit milah, namakarana, anand karaj, ketubah,
+          sitting shiva, ihram, tawaf, zamzam, camino, iona
         weak: >-
           wedding, funeral, confirmation, pilgrim, ceremony, ritual, jerusalem
         pairs:
@@ -262,7 +287,9 @@ strands:
           humanism, humanist, atheist, atheism, agnostic, theist, existence of god, is god real, believe in god,
           afterlife, life after death, heaven and hell, problem of evil, design argument, first cause, paley, aquinas,
           theodicy, omnipotent, omniscient, benevolent, meaning of life, free will, philosophy, p4c, secular, pagan,
-          creation myths
+          creation myths, who made god, does god exist, what happens when you die, non religious, purgatory,
+          cosmological argument, teleological, pascal's wager, religious experience, reincarnated, omnibenevolent,
+          philosopher, happy human
         weak: >-
           heaven, soul, suffering, big question, plato
         pairs:
@@ -278,7 +305,9 @@ strands:
         terms: >-
           ethics, ethical dilemma, moral dilemma, morality, golden rule, sanctity of life, euthanasia, just war,
           pacifism, holy war, utilitarianism, situation ethics, natural law, trolley problem, stewardship, dominion,
-          agape, peace and conflict, religion and life, kant, religious views, reconciliation
+          agape, peace and conflict, religion and life, kant, religious views, reconciliation, moral philosophy,
+          ethical, virtue ethics, categorical imperative, bentham, absolute morality, relative morality, medical ethics,
+          christian attitudes, muslim attitudes, religious teachings, good and evil, seven deadly sins, tithing
         weak: >-
           moral, right and wrong, conscience, sin, abortion, death penalty, compassion
         pairs:

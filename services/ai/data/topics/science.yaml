@@ -15,7 +15,9 @@ strands:
           award, mystery science, mel science, theatre of science, science museum, we the curious, techniquest,
           thinktank, catalyst, crest award, royal institution, christmas lectures, maddie moate, magic school bus,
           scishow, cognito, freesciencelessons, required practical, horrible science, ada twist, emily's wonder lab,
-          glasgow science centre, winchester science centre
+          glasgow science centre, winchester science centre, sci, steve mould, veritasium, kurzgesagt, bill nye, science
+          max, science fair, science week, science club, science kit, nina and the neurons, primrose kitten, life
+          sciences
         weak: >-
           stem, eureka, lab, kiwico, curiosity box, mark rober
       - id: experiments
@@ -29,7 +31,9 @@ strands:
           experiment, fair test, hypothesis, independent variable, dependent variable, control variable, test tube,
           beaker, bunsen burner, pipette, conical flask, lab coat, apparatus, anomalous result, anomaly, repeatable,
           reproducible, results table, peer review, hazard symbol, practical write up, comparative test, scientific
-          enquiry, systematic error, safety goggles, petri dish
+          enquiry, systematic error, safety goggles, petri dish, meniscus, measuring cylinder, stopclock, data logger,
+          reliable results, random error, risk assessment, control group, line of best fit, scientific method, changed
+          one thing, keep the same, tripod and gauze
         weak: >-
           predict, test, observe, investigate, conclusion, variable, results, magnifying glass, thermometer, evidence,
           method
@@ -49,7 +53,8 @@ strands:
           germinate, germination, seedling, cress, broad bean, bean in a jar, sunflower seed, pollination, pollen,
           stamen, stigma, sepal, anther, petal, seed dispersal, sprout, sow, allotment, veg patch, runner bean, chit
           potatoes, tuber, taproot, plant cutting, propagate, celery in food colouring, venus flytrap, avocado stone,
-          kew gardens, eden project, repot, wilt, dandelion clock, parts of a plant, nectar
+          kew gardens, eden project, repot, wilt, dandelion clock, parts of a plant, nectar, cotyledon, radicle, ovule,
+          carpel, pollinator, seed tray, seed packet, grass head, mustard and cress, carrot top, what plants need
         weak: >-
           plant, seed, root, shoot, bulb, stem, flower, grow, garden, gardening, compost, soil, greenhouse, tomato,
           cactus, daffodil
@@ -87,7 +92,8 @@ strands:
           mammal, reptile, amphibian, carnivore, herbivore, omnivore, nocturnal, zoo, zookeeper, safari park, whipsnade,
           marsupial, hedgehog, badger, otter, red squirrel, meerkat, giraffe, elephant, cheetah, lemur, gecko, snake
           skin, animal tracks, bat detector, trail camera, deadly 60, steve backshall, attenborough, wild kratts,
-          springwatch, lambing, sloth, warm blooded, cold blooded, gorilla
+          springwatch, lambing, sloth, warm blooded, cold blooded, gorilla, axolotl, pangolin, orangutan, komodo dragon,
+          koala, kangaroo, chameleon, crocodile, animal facts, schleich, petting zoo, wildlife park
         weak: >-
           animal, pet, farm, vet, fox, deer, bat, lion, tiger, snake, guinea pig, wildlife, fur, tortoise
         pairs:
@@ -104,7 +110,8 @@ strands:
           birdwatch, bird watching, rspb, bird hide, blue tit, great tit, goldfinch, chaffinch, blackbird, sparrow,
           starling, murmuration, wren, heron, kingfisher, woodpecker, red kite, buzzard, kestrel, osprey, peregrine, owl
           pellet, barn owl, bird of prey, falconry, fledgling, birdsong, dawn chorus, merlin app, slimbridge, wwt,
-          puffin, plumage, talon, moorhen
+          puffin, plumage, talon, moorhen, big garden birdwatch, nest box, swallows, swifts, mallard, coot, cygnet,
+          gannet, curlew, nuthatch, ornithology, webbed feet
         weak: >-
           bird, nest, beak, feather, robin, owl, duck, swan, binoculars, bird feeder, migrate
         pairs:
@@ -121,7 +128,8 @@ strands:
           minibeast, mini beast, bug hunt, insect, woodlouse, woodlice, earthworm, wormery, centipede, millipede,
           ladybird, beetle, earwig, ant farm, ant colony, slug, snail, arachnid, thorax, abdomen, antennae, exoskeleton,
           pooter, moth trap, bumblebee, beehive, beekeeper, waggle dance, dragonfly, grasshopper, stick insect, aphid,
-          creepy crawlies, pitfall trap, bug hotel
+          creepy crawlies, pitfall trap, bug hotel, bug pot, bug viewer, bug box, spider web, cranefly, shield bug,
+          lacewing, hoverfly, butterfly count, entomology
         weak: >-
           bug, worm, spider, bee, ant, moth, wasp, log, cobweb
         pairs:
@@ -137,7 +145,9 @@ strands:
         terms: >-
           life cycle, lifecycle, frogspawn, frog spawn, tadpole, froglet, caterpillar, chrysalis, cocoon, pupa, pupate,
           larva, larvae, metamorphosis, insect lore, painted lady, incubator, candling eggs, hatch, hatchling, nymph,
-          moult, offspring, gestation, triops, sea monkeys, mealworm, toadspawn
+          moult, offspring, gestation, triops, sea monkeys, mealworm, toadspawn, butterfly garden, butterfly kit,
+          butterfly house, hatching eggs, ducklings hatched, baby animals, egg tooth, chick embryo, brooder, silkworm,
+          grub, back legs, spawning, live young, shed its skin
         weak: >-
           butterfly, frog, chick, egg, newt, toad, kitten
         order:
@@ -154,7 +164,8 @@ strands:
           habitat, microhabitat, food chain, food web, predator, prey, decomposer, ecosystem, ecology, pond dipping,
           pond dip, water boatman, pond skater, quadrat, transect, biodiversity, trophic level, biomass,
           interdependence, bioaccumulation, carbon cycle, nitrogen cycle, abiotic, biotic, nature reserve, wildlife
-          trust, apex predator, decomposition, terrarium, bioblitz, keystone species
+          trust, apex predator, decomposition, terrarium, bioblitz, keystone species, scavenger, detritivore, pyramid of
+          numbers, invasive species, eutrophication, symbiosis, parasite, pond net, who eats who, ecologist
         weak: >-
           pond, producer, consumer, rot, decay, endangered, hedgerow, meadow, compost heap
         order:
@@ -171,7 +182,8 @@ strands:
           rock pool, rockpool, rockpooling, aquarium, sea life centre, anemone, limpet, barnacle, hermit crab, starfish,
           jellyfish, octopus, squid, shark, whale, dolphin, orca, seahorse, plankton, seaweed, mermaid's purse,
           cuttlefish, gills, blue planet, octonauts, marine biology, stingray, anglerfish, bioluminescence, mussel, sea
-          urchin, echolocation
+          urchin, echolocation, manta ray, narwhal, walrus, pufferfish, clownfish, blenny, whelk, razor clam,
+          strandline, seal pup, tentacle, marine life
         weak: >-
           crab, seal, shell, fish, coral, turtle, beach, fin
         pairs:
@@ -187,7 +199,9 @@ strands:
         terms: >-
           classification key, dichotomous key, vertebrate, invertebrate, linnaeus, taxonomy, binomial, genus, phylum,
           mrs gren, living and non living, never alive, five kingdoms, mollusc, crustacean, arthropod, organism, living
-          things, three domains, archaea, identification key
+          things, three domains, archaea, identification key, branching key, animal groups, sorting animals, latin name,
+          scientific name, life processes, living or dead, once alive, echinoderm, annelid, cephalopod, monotreme,
+          protoctista, evolutionary tree, woese
         weak: >-
           classify, species, kingdom, backbone, alive
         pairs:
@@ -203,7 +217,10 @@ strands:
         terms: >-
           signs of spring, signs of autumn, seasonal change, four seasons, hibernate, hibernation, day length, days
           getting shorter, leaves changing colour, autumn leaves, equinox, shortest day, longest day, phenology,
-          nature's calendar, exploring nature with children, first frost, bare branches
+          nature's calendar, exploring nature with children, first frost, bare branches, signs of winter, signs of
+          summer, season wheel, autumn walk, spring walk, winter walk, autumn colours, falling leaves, leaf fall, first
+          snowdrops, darker evenings, lighter evenings, tree through the year, autumnwatch, winterwatch, storing food
+          for winter, changing seasons, nature in winter
         weak: >-
           season, autumn, winter, spring, summer, bud, blossom, frost, solstice
         order:
@@ -219,7 +236,9 @@ strands:
         terms: >-
           five senses, senses, body parts, parts of the body, taste buds, taste test, smell test, feely bag, sense of
           smell, sense of touch, blindfold tasting, sweet sour salty, umami, fingerprint, human body, inside my body,
-          smelling pots, nostril
+          smelling pots, nostril, 5 senses, sense of taste, sense of hearing, sense of sight, senses walk, guess the
+          smell, guess the taste, label the body, body outline, body book, pupil dilation, goosebumps, how we smell, how
+          we taste, olfactory, touch test, mystery box
         weak: >-
           smell, taste, touch, blindfold, tongue, elbow, skin, body
         pairs:
@@ -235,7 +254,8 @@ strands:
         terms: >-
           skeleton, skull, ribcage, rib, femur, tibia, humerus, pelvis, vertebrae, patella, clavicle, tendon, ligament,
           cartilage, bone marrow, hinge joint, ball and socket, antagonistic muscles, biceps, triceps, x-ray, xray,
-          anatomy, biomechanics, kneecap
+          anatomy, biomechanics, kneecap, ulna, fibula, scapula, sternum, cranium, phalanges, jawbone, spinal column,
+          skeletal system, muscular system, synovial, muscles contract, funnybones
         weak: >-
           bone, muscle, joint, spine, fracture
         pairs:
@@ -252,7 +272,8 @@ strands:
           digestion, digestive system, digest, oesophagus, small intestine, large intestine, villi, enzyme, amylase,
           lipase, protease, bile, pancreas, saliva, peristalsis, incisor, molar, canine teeth, enamel, types of teeth,
           gut bacteria, benedict's, biuret, food tests, iodine test, stomach acid, nutrient, gall bladder, active site,
-          denature
+          denature, gullet, rectum, colon, intestine, chyme, premolar, milk teeth, tooth decay, emulsify, lock and key,
+          poo experiment
         weak: >-
           stomach, teeth, tooth, liver, poo, gut, protein, carbohydrate, starch, vitamin
         order:
@@ -269,7 +290,8 @@ strands:
           circulatory system, circulation, artery, arteries, vein, capillary, ventricle, atrium, aorta, red blood cell,
           platelet, plasma, haemoglobin, stethoscope, alveoli, diaphragm, trachea, bronchi, gas exchange, lung, lung
           capacity, respiration, aerobic respiration, anaerobic respiration, lactic acid, blood vessel, operation ouch,
-          blood group
+          blood group, atria, vena cava, pulmonary, coronary, bronchiole, windpipe, deoxygenated, oxygenated, heart
+          dissection, blood pressure, oxygen debt, respiratory system
         weak: >-
           heart, blood, pulse, heart rate, oxygen, breathing, organ, valve
         pairs:
@@ -286,7 +308,8 @@ strands:
           microscope, onion skin, cheek cell, plant cell, animal cell, cell membrane, cell wall, cytoplasm,
           mitochondria, vacuole, ribosome, organelle, mitosis, osmosis, diffusion, active transport, stem cell,
           eukaryote, prokaryote, magnification, specialised cell, unicellular, amoeba, coverslip, amoeba sisters,
-          tardigrade
+          tardigrade, cell biology, cell division, cell cycle, plasmid, differentiation, concentration gradient,
+          partially permeable, objective lens, micrograph, paramecium, euglena, cell model, meristem
         weak: >-
           cell, nucleus, slide, tissue, membrane
         pairs:
@@ -302,7 +325,9 @@ strands:
         terms: >-
           photosynthesis, photosynthesise, chlorophyll, chloroplast, stomata, guard cell, xylem, phloem, transpiration,
           translocation, palisade, mesophyll, limiting factor, pondweed, elodea, root hair cell, phototropism, auxin,
-          light intensity, variegated leaf
+          light intensity, variegated leaf, starch test, destarch, leaf structure, waxy cuticle, spongy layer,
+          potometer, gravitropism, geotropism, tropism, gibberellin, plant hormones, bioenergetics, plants make food,
+          oxygen bubbles, leaf cross section
         weak: >-
           glucose, carbon dioxide, sunlight
         pairs:
@@ -318,7 +343,9 @@ strands:
         terms: >-
           microbe, microorganism, micro-organism, bacteria, pathogen, antibody, antibodies, antigen, antibiotic, immune
           system, white blood cell, phagocyte, lymphocyte, vaccine, herd immunity, agar, mouldy bread, communicable
-          disease, malaria, monoclonal, fermentation, microbiology, protist, aseptic
+          disease, malaria, monoclonal, fermentation, microbiology, protist, aseptic, microbiome, e coli, salmonella,
+          antibiotic resistance, mrsa, placebo, double blind, antitoxin, immunity, zone of inhibition, culture plate,
+          mould experiment, infection and response
         weak: >-
           germ, virus, mould, yeast, infection, disease, vaccination, penicillin
         pairs:
@@ -335,7 +362,8 @@ strands:
           nervous system, neuron, neurone, synapse, reflex arc, receptor, effector, homeostasis, endocrine, insulin,
           glucagon, adrenaline, thyroxine, pituitary, kidney, nephron, thermoregulation, cerebellum, ruler drop,
           reaction time, gamete, fertilisation, placenta, embryo, foetus, reproductive system, negative feedback, spinal
-          cord
+          cord, cerebral cortex, medulla, hypothalamus, neurotransmitter, oestrogen, progesterone, fsh, dialysis,
+          vasodilation, umbilical cord, zygote, stimulus
         weak: >-
           brain, nerve, hormone, reflex, blood sugar, womb, reproduction
         order:
@@ -351,7 +379,9 @@ strands:
         terms: >-
           dna, gene, genetics, chromosome, allele, punnett square, recessive, genotype, phenotype, heterozygous,
           homozygous, meiosis, mutation, mendel, double helix, rosalind franklin, genome, genetic engineering, cloning,
-          inherited trait, eye colour, tongue rolling, selective breeding, cystic fibrosis
+          inherited trait, eye colour, tongue rolling, selective breeding, cystic fibrosis, heredity, hereditary,
+          genetic cross, base pairs, nucleotide, crispr, dolly the sheep, polydactyly, watson and crick, dna extraction,
+          identical twins, protein synthesis, dominant gene
         weak: >-
           inherit, inheritance, dominant, variation, trait
         order:
@@ -367,7 +397,9 @@ strands:
         terms: >-
           evolution, evolve, natural selection, darwin, finches, peppered moth, survival of the fittest, adaptation,
           camouflage, mimicry, blubber, common ancestor, speciation, lamarck, origin of species, alfred wallace,
-          vestigial, down house
+          vestigial, down house, hms beagle, evolutionary, fossil record, beak shapes, mass extinction, human evolution,
+          hominid, primate, dodo, extremophile, suited to its environment, blubber glove, moth an evolution story,
+          convergent evolution, missing link, artificial selection, adaptive
         weak: >-
           adapt, adapted, extinct, extinction, galapagos
         pairs:
@@ -384,7 +416,8 @@ strands:
           fossil, fossil hunting, dinosaur, dino, ammonite, belemnite, trilobite, t rex, tyrannosaurus, triceratops,
           stegosaurus, diplodocus, velociraptor, spinosaurus, ichthyosaur, plesiosaur, pterosaur, palaeontologist,
           paleontology, cretaceous, triassic, jurassic, coprolite, charmouth, lyme regis, natural history museum,
-          megalodon, dippy
+          megalodon, dippy, brachiosaurus, iguanodon, ankylosaurus, pterodactyl, sauropod, theropod, fossilised,
+          prehistoric planet, walking with dinosaurs, dino dig, crinoid
         weak: >-
           mary anning, amber, prehistoric, mammoth
         order:
@@ -402,7 +435,9 @@ strands:
         terms: >-
           waterproof, absorbent, absorb, properties of materials, everyday materials, bendy, brittle, stretchy, oobleck,
           cornflour and water, gloop, non newtonian, slime, viscosity, soak up, wood metal plastic, man made material,
-          squash bend twist, polymer, composite, surface tension
+          squash bend twist, polymer, composite, surface tension, sorting materials, testing materials, hard or soft,
+          rough or smooth, natural materials, water resistant, absorbency, malleable, elasticity, durable, best
+          material, sodium polyacrylate, smart materials, keep teddy dry, ceramics and polymers
         weak: >-
           material, flexible, rigid, plastic, rubber, glass, metal, property, texture
         pairs:
@@ -418,7 +453,9 @@ strands:
         terms: >-
           states of matter, solid liquid gas, change of state, melting point, boiling point, freezing point, evaporate,
           evaporation, condense, condensation, sublimation, dry ice, particle model, particle theory, latent heat,
-          brownian motion, salt on ice, ice melting, water vapour, frozen in ice, thaw, icicle, kinetic theory
+          brownian motion, salt on ice, ice melting, water vapour, frozen in ice, thaw, icicle, kinetic theory, ice
+          excavation, ice experiment, melting ice, melting chocolate experiment, solidify, vaporise, cooling curve,
+          heating curve, gas pressure, reversible change, liquid nitrogen, puddle drying, supercooled
         weak: >-
           ice, melt, freeze, frozen, steam, boil, solid, liquid, gas, particle, ice cube, kettle
         pairs:
@@ -435,7 +472,8 @@ strands:
           dissolve, soluble, insoluble, solute, solvent, solubility, saturated solution, filtration, filter paper,
           chromatography, distillation, crystallisation, crystal growing, grow crystals, salt crystals, borax, oil and
           water, immiscible, emulsion, lava lamp, skittles in water, magic milk, separating mixtures, rf value, pure
-          substance, epsom salts
+          substance, epsom salts, filtrate, residue, suspension, decant, distil, evaporating basin, condenser, rock
+          salt, sugar crystals, alum, walking water, water filter, dilute, formulation
         weak: >-
           mixture, solution, filter, sieve, crystal, separate, potion, food colouring
         pairs:
@@ -452,7 +490,9 @@ strands:
           chemical reaction, bicarb and vinegar, baking soda and vinegar, bicarb, mentos, elephant toothpaste, hydrogen
           peroxide, reactant, exothermic, endothermic, combustion, oxidation, rusting, rate of reaction, activation
           energy, collision theory, equilibrium, le chatelier, haber process, thermal decomposition, irreversible
-          change, word equation, chemistry set, fire triangle, limewater, precipitate, flame test, alka seltzer
+          change, word equation, chemistry set, fire triangle, limewater, precipitate, flame test, alka seltzer, vinegar
+          volcano, bicarb volcano, baking soda volcano, fizzy experiment, conservation of mass, bond energy, reaction
+          profile, disappearing cross, squeaky pop, glowing splint, reversible reaction, chemical change
         weak: >-
           reaction, react, fizz, vinegar, rust, chemical, burn, baking soda
         pairs:
@@ -468,7 +508,9 @@ strands:
         terms: >-
           acid, alkali, alkaline, acidic, ph, ph scale, litmus, universal indicator, red cabbage indicator,
           neutralisation, neutralise, titration, burette, hydrochloric, sulfuric, sulphuric, sodium hydroxide,
-          phenolphthalein, antacid, copper sulfate, egg in vinegar, citric acid
+          phenolphthalein, antacid, copper sulfate, egg in vinegar, citric acid, ph paper, ph strips, ph meter, cabbage
+          water, cabbage indicator, nitric acid, acetic acid, acids and bases, hydrogen ions, making salts, soluble
+          salt, methyl orange, bouncy egg, naked egg, indigestion tablets, acidity
         weak: >-
           indicator, neutral, base, red cabbage, lemon juice
         order:
@@ -485,7 +527,9 @@ strands:
           atom, periodic table, proton, neutron, electron, electron shell, atomic number, isotope, ion, ionic bond,
           covalent, metallic bonding, molecule, molymod, mendeleev, noble gas, halogen, alkali metal, dot and cross,
           relative formula mass, molar mass, avogadro, empirical formula, balancing equations, graphene, hydrogen,
-          helium, sodium, chemical symbol, nanoparticle, rutherford
+          helium, sodium, chemical symbol, nanoparticle, rutherford, atomic structure, mass number, valence, electron
+          configuration, transition metal, giant lattice, fullerene, plum pudding model, bohr, stoichiometry, chemical
+          formula
         weak: >-
           element, compound, bonding, mole, formula, carbon, symbol
         pairs:
@@ -502,7 +546,8 @@ strands:
           reactivity series, displacement reaction, electrolysis, electrode, anode, cathode, electrolyte, ore, blast
           furnace, alloy, corrosion, crude oil, hydrocarbon, alkane, alkene, fractional distillation, polymerisation,
           organic chemistry, early atmosphere, potable water, redox, magnesium, electroplating, carboxylic, bromine
-          water, life cycle assessment
+          water, life cycle assessment, half equation, metal extraction, smelting, bauxite, cryolite, galvanising,
+          phytomining, bioleaching, monomer, ester, ethanol, fuel cell, composition of air
         weak: >-
           cracking, atmosphere, copper, zinc, aluminium, nitrogen, methane
         order:
@@ -518,7 +563,8 @@ strands:
         terms: >-
           igneous, sedimentary, metamorphic, rock cycle, granite, basalt, sandstone, obsidian, pumice, quartz, amethyst,
           geode, mineral, mohs, scratch test, rock collection, rock tumbler, geology, gemstone, types of rock, soil
-          sample, humus, loam, pyrite
+          sample, humus, loam, pyrite, gneiss, schist, shale, mudstone, feldspar, mica, calcite, agate, fool's gold,
+          geologist, rock samples, rock identification, soil layers, topsoil, subsoil
         weak: >-
           rock, soil, pebble, slate, marble, chalk, limestone, permeable, stone
         pairs:
@@ -528,7 +574,7 @@ strands:
     topics:
       - id: forces
         name: forces and motion
-        stages: [ks2, ks3, ks4, eyfs]
+        stages: [eyfs, ks2, ks3, ks4]
         involves:
           - Forces are pushes and pulls that can change an object's speed, its direction or its shape.
           - Gravity, friction and air resistance all affect how things fall, slide and come to a stop.
@@ -537,7 +583,9 @@ strands:
           friction, gravity, air resistance, water resistance, push and pull, newton, newton meter, newton's laws,
           resultant force, balanced forces, acceleration, velocity, terminal velocity, momentum, inertia, hooke's law,
           stopping distance, cars down a ramp, balloon rocket, bottle rocket, stomp rocket, aerodynamic, streamlined,
-          pendulum, thrust, centre of mass, free body diagram, paper helicopter
+          pendulum, thrust, centre of mass, free body diagram, paper helicopter, force meter, distance time graph,
+          velocity time graph, f=ma, deceleration, fulcrum, centripetal, spring constant, simple machines, water rocket,
+          galileo's experiment
         weak: >-
           force, ramp, parachute, speed, drag, lever, pulley, paper aeroplane, motion, mass, moment, slope
         pairs:
@@ -553,7 +601,9 @@ strands:
         terms: >-
           float or sink, sink or float, floating and sinking, buoyancy, buoyant, upthrust, density, denser, density
           tower, archimedes, water displacement, air pressure, water pressure, atmospheric pressure, cartesian diver,
-          foil boat, siphon, pascal, egg in salt water, vacuum
+          foil boat, siphon, pascal, egg in salt water, vacuum, eureka can, displaces water, less dense, more dense,
+          liquid layers, floating egg, floating orange, dancing raisins, why boats float, why ships float, pressure in
+          liquids, can crush, bernoulli, suction, plimsoll line, what floats
         weak: >-
           float, sink, sank, pressure, bath, dense, hydraulic, bubble
         pairs:
@@ -569,7 +619,9 @@ strands:
         terms: >-
           magnet, magnetic, magnetism, magnetic field, iron filings, repel, electromagnet, solenoid, bar magnet,
           horseshoe magnet, magnet wand, neodymium, motor effect, left hand rule, ferrofluid, electromagnetic induction,
-          magnetise, lodestone, maglev
+          magnetise, lodestone, maglev, magnetic pole, magnetic force, non magnetic, magnetic or not, magnet hunt,
+          magnet fishing, attract and repel, field lines, plotting compass, flux density, generator effect, dynamo,
+          homopolar motor, permanent magnet, induced magnet, step up transformer, like poles
         weak: >-
           attract, pole, paperclip, transformer
         pairs:
@@ -586,7 +638,8 @@ strands:
           electricity, electric circuit, series circuit, parallel circuit, circuit diagram, snap circuits, crocodile
           clips, voltage, volt, ammeter, voltmeter, multimeter, ohm, resistor, potential difference, static electricity,
           van de graaff, lemon battery, potato clock, electrical conductor, diode, thermistor, alternating current, hot
-          wires, faraday, coulomb, balloon on hair
+          wires, faraday, coulomb, balloon on hair, complete circuit, simple circuit, squishy circuits, electric
+          current, electrostatic, amps, ohm's law, live wire, earth wire, direct current, national grid, plasma ball
         weak: >-
           circuit, battery, bulb, wire, switch, buzzer, current, resistance, conductor, insulator, static, charge, fuse,
           led
@@ -603,7 +656,9 @@ strands:
         terms: >-
           light source, refraction, refract, opaque, translucent, transparent, periscope, kaleidoscope, pinhole camera,
           ray diagram, angle of incidence, convex lens, concave, retina, cornea, optics, visible spectrum, white light,
-          shadow length, sundial, light travels, camera obscura, optical illusion, splitting light
+          shadow length, sundial, light travels, camera obscura, optical illusion, splitting light, casting shadows,
+          shadow tracing, shadow stick, light and dark, light beam, ray box, law of reflection, focal length, optic
+          nerve, colour filters, dispersion of light, speed of light, newton's disc, luminous, fibre optic
         weak: >-
           light, shadow, torch, mirror, reflect, reflection, prism, rainbow, lens, eye
         pairs:
@@ -619,7 +674,9 @@ strands:
         terms: >-
           sound wave, vibration, vibrate, string telephone, cup phone, tuning fork, eardrum, cochlea, decibel,
           amplitude, wavelength, hertz, ultrasound, oscilloscope, transverse wave, longitudinal wave, electromagnetic
-          spectrum, infrared, ultraviolet, radio waves, speed of sound, soundproof, ripple tank, doppler, sound travels
+          spectrum, infrared, ultraviolet, radio waves, speed of sound, soundproof, ripple tank, doppler, sound travels,
+          soundwave, dancing rice, sound insulation, inner ear, ear canal, ossicles, sonar, resonance, wave speed,
+          compression and rarefaction, em spectrum, microwaves and x-rays, chladni, how we hear
         weak: >-
           sound, echo, pitch, wave, frequency, volume, slinky, ear
         pairs:
@@ -635,7 +692,10 @@ strands:
         terms: >-
           energy transfer, energy store, kinetic energy, potential energy, gravitational potential, joule, watt,
           kilowatt hour, sankey diagram, conduction, convection, thermal insulator, specific heat capacity, conservation
-          of energy, work done, thermal energy, thermal camera, solar oven, dissipate, heat loss, newton's cradle
+          of energy, work done, thermal energy, thermal camera, solar oven, dissipate, heat loss, newton's cradle, gpe,
+          elastic potential, chemical energy, heat transfer, convection current, thermal conductivity, energy efficiency
+          calculation, wasted energy, useful energy, internal energy, leslie cube, power rating, keeping warm
+          experiment, kilojoule, energy chain
         weak: >-
           energy, heat, insulation, efficiency, power, solar panel, flask, temperature
         pairs:
@@ -651,7 +711,9 @@ strands:
         terms: >-
           radioactive, radioactivity, half life, half-life, alpha particle, beta particle, gamma ray, geiger counter,
           nuclear fission, nuclear fusion, uranium, radium, ionising, background radiation, irradiation, chain reaction,
-          becquerel, nuclear reactor, cern, quark, quantum
+          becquerel, nuclear reactor, cern, quark, quantum, nuclear decay, decay equation, alpha decay, beta decay,
+          alpha radiation, gamma radiation, carbon dating, control rods, plutonium, polonium, radon, sievert,
+          radioisotope, particle physics, hadron collider
         weak: >-
           radiation, nuclear, marie curie, einstein
         order:
@@ -668,7 +730,9 @@ strands:
           solar system, planet, jupiter, saturn, mars, venus, neptune, uranus, pluto, moon phases, phases of the moon,
           eclipse, orbit, telescope, stargazing, constellation, orion, milky way, galaxy, black hole, supernova, big
           bang, red shift, comet, asteroid, meteor, planetarium, astronaut, astronomy, nasa, iss, space station, tim
-          peake, brian cox, jodrell bank, space centre, light year, gibbous, nebula, northern lights
+          peake, brian cox, jodrell bank, space centre, light year, gibbous, nebula, northern lights, perseids, dwarf
+          planet, exoplanet, mars rover, james webb, hubble, spacex, stellarium, red giant, neutron star, kuiper belt,
+          waxing, waning, day and night
         weak: >-
           space, moon, star, sun, rocket, mercury, earth, satellite, universe, crater
         order:
