@@ -150,10 +150,9 @@ strands:
     involves: ['Using a family or community language involves listening, replying and picking up phrases from everyday situations.', Moving between
         two languages draws attention to how each one expresses the same idea differently., Growing confidence in a language comes from hearing
         it often and linking speech to its written form.]
-    terms: bilingual, heritage language, mother tongue, home language, in polish, polish school, dzien dobry, dziekuje, babcia, urdu, punjabi,
-      gujarati, hindi, bengali, sylheti, tamil, arabic, alif ba ta, marhaba, shukran, farsi, in turkish, somali, yoruba, igbo, twi, swahili, jambo,
-      romanian, lithuanian, ukrainian, cyrillic, privet, in russian, in italian, italian lesson, ciao, buongiorno, grazie, mi chiamo, portuguese,
-      obrigado, in dutch, swedish, norwegian, hebrew, kalimera, tagalog, gurmukhi, devanagari, hungarian
+    terms: bilingual, heritage language, mother tongue, home language, in polish, polish school, dzien dobry, dziekuje, babcia, farsi, in turkish,
+      somali, yoruba, igbo, twi, swahili, jambo, romanian, lithuanian, ukrainian, cyrillic, privet, in russian, portuguese, obrigado, in dutch,
+      swedish, norwegian, hebrew, kalimera, tagalog, hungarian
     weak: polish, italian, russian, greek, turkish, dutch, saturday school, nonna
     pairs:
       prompt: Match each way of saying thank you to its language.
@@ -163,6 +162,44 @@ strands:
       - [shukran, Arabic]
       - [obrigado, Portuguese]
       - [asante, Swahili]
+  - id: italian
+    name: Italian
+    stages: [ks2, ks3, ks4]
+    involves: ['Learning Italian involves clear vowel sounds, regular spelling and word endings that show gender and number.', 'Italian verbs
+        change their endings for each person, so a single word can make a whole sentence.', 'Everyday Italian is built from greetings, polite
+        requests and the vocabulary of home, food and travel.']
+    terms: in italian, italian lesson, italian tutor, learn italian, italian verbs, italian words, italiano, ciao, buongiorno, buonasera, buonanotte,
+      arrivederci, grazie, prego, per favore, scusi, mi chiamo, come stai, come ti chiami, mi piace, vorrei, uno due tre, essere, avere, parlare,
+      mangiare, passato prossimo, la mia famiglia, fratello, sorella, gatto, rosso, giallo, quanto costa, va bene, coffee break italian
+    weak: italian, italy, nonna, nonno
+    pairs:
+      prompt: Match each Italian word to its meaning.
+      items:
+      - [gatto, cat]
+      - [rosso, red]
+      - [libro, book]
+      - [acqua, water]
+      - [grazie, thank you]
+  - id: arabic
+    name: Arabic
+    stages: [ks2, ks3, ks4]
+    involves: ['Arabic is written from right to left, with letters that change shape according to their position.', 'Learning Arabic involves
+        new sounds, a joined script and families of words built from shared roots.', Reading Arabic begins with recognising each letter and the
+        small marks that show short vowels.]
+    terms: arabic, arabic alphabet, arabic letters, arabic lesson, arabic tutor, arabic script, alif, alif ba ta, marhaba, ahlan, shukran, afwan,
+      kayfa haluk, sabah al khair, ma salama, ismi, wahid, ithnan, thalatha, fatha, kasra, damma, sukoon, shadda, harakat, tanween, fusha, madinah
+      arabic, gateway to arabic, levantine, egyptian arabic, sun and moon letters, huroof, darija, adam wa mishmish
+    weak: right to left, qaida, teta
+  - id: south-asian-languages
+    name: South Asian languages
+    stages: [ks1, ks2, ks3, ks4]
+    involves: ['South Asian languages use several different scripts, each with its own way of showing vowels and consonants.', 'Learning a South
+        Asian language involves everyday phrases, respectful forms of address and precise words for relatives.', Speaking with others and practising
+        the script help to connect a language's sounds with its written form.]
+    terms: urdu, punjabi, panjabi, gujarati, hindi, bengali, bangla, sylheti, tamil, telugu, malayalam, kannada, marathi, sinhala, nepali, pashto,
+      sanskrit, gurmukhi, devanagari, varnamala, nastaliq, matra, ek do teen, shukriya, dhanyavaad, kem cho, vanakkam, mera naam, aap kaise, kya
+      haal, kemon acho, ki haal, alif bay pay, ka kha ga, mirpuri
+    weak: nani, dadi, dadu, namaste
 - name: Listening and speaking
   topics:
   - id: conversation
