@@ -12,7 +12,8 @@ strands:
     terms: english, literacy, english language, english literature, english lit, eng lang, eng lit, language arts, functional skills english,
       mr bruff, york notes, sparknotes, litcharts, seneca english, cgp english, bond english, verbal reasoning, brave writer, english tutor, literacy
       shed, pobble, night zookeeper, doodle english, readiwriter, ixl english, edexcel english, aqa english, writing with ease, world book day,
-      hay festival, seven stories, story museum, literature festival
+      hay festival, seven stories, story museum, literature festival, reading eggspress, lexia, sats reading, igcse english, talk for writing,
+      galore park english, author visit, author event, book signing
     weak: language, word, workbook, paper 1, tutor
   - id: phonics
     name: phonics
@@ -23,7 +24,8 @@ strands:
     terms: phonics, phoneme, grapheme, digraph, trigraph, split digraph, magic e, cvc, cvcc, sound out, sounding it out, letter sound, alphablocks,
       jolly phonics, read write inc, rwi, little wandle, teach your monster to read, reading eggs, hooked on phonics, fred talk, alien word, nonsense
       word, tricky word, sight word, high frequency word, red word, sound button, toe by toe, alphabet, vowel, consonant, magnetic letter, geraldine
-      giraffe, speed sound, dancing bears, 100 easy lessons, satpin
+      giraffe, speed sound, dancing bears, 100 easy lessons, satpin, letters and sounds, monster phonics, sounds write, phonicsplay, pure sounds,
+      long vowel, short vowel, adjacent consonants
     weak: blend, segment, decode, letter, sound, flashcard, abc
   - id: reading-aloud
     name: reading aloud
@@ -34,7 +36,8 @@ strands:
     terms: read aloud, read to me, reading to me, read out loud, early reader, reading book, biff and chip, kipper, oxford reading tree, oxford
       owl, songbirds, bob books, big cat, book band, peter and jane, usborne first reading, reading chest, bug club, decodable, reading age, read
       to grandma, read to his sister, read to her brother, paired reading, reading fluency, read a page, read the sign, read the menu, coloured
-      overlay, barrington stoke, dr seuss, cat in the hat, frog and toad, elephant and piggie, project x
+      overlay, barrington stoke, dr seuss, cat in the hat, frog and toad, elephant and piggie, project x, read to the dog, reading scheme, read
+      it yourself, reading with expression, echo reading, read by herself, read by himself
     weak: read, fluency, expression, page, reader, dyslexia
   - id: picture-books
     name: sharing picture books
@@ -45,7 +48,8 @@ strands:
     terms: picture book, bedtime story, storytime, story time, story sack, gruffalo, julia donaldson, room on the broom, stick man, zog, snail
       and the whale, bear hunt, tiger who came to tea, mog, elmer, owl babies, dear zoo, hairy maclary, supertato, oliver jeffers, where the wild
       things are, peter rabbit, beatrix potter, winnie the pooh, mr men, shirley hughes, ahlberg, jolly postman, oi frog, lift the flap, board
-      book, bookstart, meg and mog, percy the park keeper, charlie and lola
+      book, bookstart, meg and mog, percy the park keeper, charlie and lola, hungry caterpillar, peace at last, highway rat, smartest giant, rachel
+      bright, day the crayons quit, jon klassen, dogger, each peach pear plum
     weak: story, book, illustration, yoto, tonies
   - id: reading-for-pleasure
     name: reading for pleasure
@@ -57,7 +61,9 @@ strands:
       dahl, matilda, bfg, narnia, the hobbit, percy jackson, dog man, wimpy kid, tom gates, famous five, enid blyton, faraway tree, morpurgo,
       jacqueline wilson, david walliams, beast quest, rainbow magic, isadora moon, alex rider, hunger games, northern lights, charlotte's web,
       secret garden, bunny vs monkey, beano, phoenix comic, warrior cats, skandar, katherine rundell, terry pratchett, paddington, horrid henry,
-      worst witch, swallows and amazons, waterstones, bookworm, independent reading
+      worst witch, swallows and amazons, waterstones, bookworm, independent reading, malory towers, murder most unladylike, wings of fire, how
+      to train your dragon, lord of the rings, artemis fowl, goosebumps, storey treehouse, mr gum, amelia fang, anne of green gables, little women,
+      malorie blackman, neil gaiman, the borrowers, stig of the dump, heartstopper, lottie brooks
     weak: library, chapter, book, read, comic, manga, series, author, fiction
   - id: comprehension
     name: reading comprehension
@@ -68,7 +74,8 @@ strands:
     terms: comprehension, inference, infer, read between the lines, retrieval question, vipers, book club, book review, book report, blurb, main
       character, character's feelings, character's motive, predict the ending, plot twist, summarise the chapter, narration, guided reading, reading
       journal, evidence from the text, main idea, readtheory, cloze, protagonist, antagonist, compare the book and film, moral of the story, questions
-      on the passage, character profile, story summary, reading response, villain's motive
+      on the passage, character profile, story summary, reading response, villain's motive, point of view, what happens next, story elements,
+      literature circle
     weak: predict, summarise, passage, character, plot, ending, text, extract
   - id: traditional-tales
     name: traditional tales
@@ -79,7 +86,8 @@ strands:
     terms: fairy tale, fairytale, traditional tale, folk tale, fable, aesop, goldilocks, three little pigs, little red riding hood, gingerbread
       man, billy goats gruff, jack and the beanstalk, cinderella, rapunzel, hansel and gretel, rumpelstiltskin, little red hen, enormous turnip,
       ugly duckling, grimm, hans christian andersen, anansi, arabian nights, just so stories, hare and the tortoise, boy who cried wolf, once
-      upon a time, retell, story map, story stones, storyteller, storytelling, pied piper, big bad wolf
+      upon a time, retell, story map, story stones, storyteller, storytelling, pied piper, big bad wolf, snow white, sleeping beauty, elves and
+      the shoemaker, princess and the pea, chicken licken, baba yaga, brer rabbit, twisted tale
     weak: myth, legend, tale, puppet, robin hood, king arthur
   - id: non-fiction-reading
     name: reading non-fiction
@@ -90,7 +98,8 @@ strands:
     terms: non-fiction, nonfiction, non fiction, contents page, glossary, subheading, encyclopedia, skim and scan, fact and opinion, fact or opinion,
       writer's viewpoint, writer's perspective, information book, reference book, dewey decimal, text feature, tabloid, broadsheet, compare two
       articles, purpose and audience, note taking, travel writing, memoir, autobiography, guinness world records, writer's methods, emotive language,
-      language paper 2, opinion column, library catalogue
+      language paper 2, opinion column, library catalogue, skim read, non-fiction extract, 19th century non-fiction, literary non-fiction, use
+      the index
     weak: index, article, newspaper, magazine, bias, heading, caption
   - id: poetry
     name: poetry
@@ -101,7 +110,8 @@ strands:
     terms: poem, poetry, poet, haiku, limerick, acrostic, kenning, stanza, couplet, free verse, rhyme scheme, poetry teatime, michael rosen, benjamin
       zephaniah, edward lear, jabberwocky, the highwayman, owl and the pussycat, revolting rhymes, spike milligan, joseph coelho, wordsworth,
       william blake, keats, ozymandias, power and conflict, love and relationships anthology, unseen poetry, enjambment, caesura, simon armitage,
-      carol ann duffy, seamus heaney, sonnet, cinquain, spoken word, lost words, lady of shalott, tyger, my last duchess, bayonet charge
+      carol ann duffy, seamus heaney, sonnet, cinquain, spoken word, lost words, lady of shalott, tyger, my last duchess, bayonet charge, shape
+      poem, calligram, poetry slam, nonsense verse, john agard, maya angelou, ted hughes, christina rossetti, robert frost, volta
     weak: rhyme, verse, recite, anthology, syllable, ballad, wilfred owen
   - id: shakespeare
     name: Shakespeare
@@ -112,7 +122,7 @@ strands:
     terms: shakespeare, macbeth, lady macbeth, banquo, macduff, romeo, juliet, mercutio, tybalt, capulet, montague, hamlet, ophelia, the tempest,
       prospero, caliban, midsummer night's dream, puck, titania, oberon, twelfth night, malvolio, much ado, othello, iago, king lear, merchant
       of venice, shylock, globe theatre, rsc, soliloquy, iambic pentameter, the bard, stratford upon avon, three witches, tragic hero, hamartia,
-      as you like it
+      as you like it, jacobean audience, friar laurence, lysander, hermia, benedick, desdemona
     weak: tragedy, comedy, globe, act, scene, play
   - id: literature
     name: novels and plays
@@ -123,7 +133,9 @@ strands:
     terms: an inspector calls, inspector goole, birling, priestley, a christmas carol, scrooge, marley, dickens, jekyll, hyde, frankenstein, jane
       eyre, bronte, wuthering heights, jane austen, pride and prejudice, great expectations, oliver twist, animal farm, orwell, lord of the flies,
       of mice and men, steinbeck, to kill a mockingbird, blood brothers, noughts and crosses, curious incident, sherlock holmes, sign of four,
-      woman in black, gatsby, dracula, gothic fiction, dystopian, set text, treasure island, a monster calls, edgar allan poe, handmaid's tale
+      woman in black, gatsby, dracula, gothic fiction, dystopian, set text, treasure island, a monster calls, edgar allan poe, handmaid's tale,
+      novella, cratchit, fezziwig, utterson, eva smith, heathcliff, miss havisham, atticus finch, anita and me, pigeon english, never let me go,
+      journey's end, the crucible, yellow wallpaper
     weak: theme, classic, context, quote, literature
   - id: language-analysis
     name: how writers use language
@@ -134,7 +146,8 @@ strands:
     terms: simile, metaphor, personification, alliteration, onomatopoeia, hyperbole, oxymoron, pathetic fallacy, foreshadowing, juxtaposition,
       imagery, symbolism, figurative language, connotation, semantic field, sibilance, assonance, dramatic irony, unreliable narrator, narrative
       voice, literary device, language technique, effect on the reader, annotate the extract, close reading, word choice, allegory, flashback,
-      writer's intention, author's purpose, satire, language paper 1
+      writer's intention, author's purpose, satire, language paper 1, extended metaphor, structural features, cyclical structure, lexical choice,
+      language devices
     weak: irony, annotate, tone, mood, motif, tension, narrator, quotation
   - id: rhyme-and-sounds
     name: rhyme and the sounds in words
@@ -144,7 +157,8 @@ strands:
         one sound changes a word.]
     terms: rhyming, rhyming word, rhymes with, rhyming pairs, rhyming string, rhyming game, clap syllables, clapping syllables, i spy, first sound,
       initial sound, beginning with, oral blending, robot talk, silly soup, phonological awareness, phonemic awareness, onset and rime, sound
-      basket, slug in a jug, same sound
+      basket, slug in a jug, same sound, rhyming bingo, rhyming basket, phase 1 phonics, last sound, middle sound, sound talk, spoonerism, starts
+      with the same, count syllables
     weak: rhyme, syllable, starts with
   - id: media-texts
     name: film and media texts
@@ -154,7 +168,8 @@ strands:
         how it works.']
     terms: film adaptation, screen adaptation, film version, book and film, book vs film, film review, film studies, media studies, into film,
       camera angle, mise en scene, target audience, advertising techniques, analyse adverts, film trailer, visual literacy, wordless book, shaun
-      tan, hero's journey, trope, story arc, plot hole
+      tan, hero's journey, trope, story arc, plot hole, film analysis, tv adaptation, media language, genre conventions, close-up shot, movie
+      review, compare the film
     weak: film, adaptation, trailer, advert, genre
 - name: Writing
   topics:
@@ -167,7 +182,7 @@ strands:
     terms: mark making, write his name, write her name, wrote his name, wrote her name, own name, emergent writing, finger space, first sentence,
       salt tray, sand tray, tracing letters, wrote a list, wrote the shopping list, wrote labels, name card, invented spelling, wipe clean letters,
       chalk letters, playdough letters, gift tag, wrote a sign, wrote a menu, pre-writing, simple sentence, hold a sentence, squiggle while you
-      wiggle, place card
+      wiggle, place card, writing his name, writing her name, wrote a note, wrote a label, letters in flour, wrote a caption, signed the card
     weak: wrote, write, label, list, scribble, sign, trace
   - id: handwriting
     name: handwriting
@@ -177,7 +192,8 @@ strands:
         building speed while staying legible.']
     terms: handwriting, cursive, joined up, joined-up writing, letter formation, pencil grip, tripod grip, copywork, copy work, ascender, descender,
       lower case, lowercase, upper case, letter reversal, b and d, letter-join, nelson handwriting, penpals, fountain pen, pen licence, lined
-      paper, neat writing, legible, writing slope, curly caterpillar letters, lead-in stroke, best writing, penmanship, dysgraphia, magic link
+      paper, neat writing, legible, writing slope, curly caterpillar letters, lead-in stroke, best writing, penmanship, dysgraphia, magic link,
+      letter sizing, diagonal join, horizontal join, pencil control, pen grip, letter shapes
     weak: neat, pencil, calligraphy, join, pen
   - id: spelling
     name: spelling
@@ -187,7 +203,8 @@ strands:
         that sound alike but are written in different ways.]
     terms: spelling, spell, spelt, spelling test, spelling bee, look cover write check, homophone, silent letter, double consonant, i before e,
       their there they're, common exception word, spelling shed, nessy, squeebles spelling, sir linkalot, all about spelling, apples and pears,
-      dictation, misspelt, drop the e, irregular plural, rainbow writing, word list, statutory words, doodlespell, word hornet, hangman, spellzone
+      dictation, misspelt, drop the e, irregular plural, rainbow writing, word list, statutory words, doodlespell, word hornet, hangman, spellzone,
+      spelling rule, spelling pattern, spelling list, spelling journal, soft c, spelling mistake
     weak: plural, mnemonic, word, ending
   - id: story-writing
     name: story writing
@@ -198,7 +215,8 @@ strands:
     terms: creative writing, story writing, wrote a story, write a story, writing a story, short story, own story, made up a story, story mountain,
       story cubes, story starter, writing prompt, fan fiction, fanfic, nanowrimo, 500 words, cliffhanger, alternative ending, own book, own comic,
       comic strip, speech bubble, dictated a story, ghost story, flash fiction, narrative, wattpad, young writers, backstory, worldbuilding, first
-      chapter, beginning middle and end, opening line, sequel
+      chapter, beginning middle and end, opening line, sequel, story plan, story opening, rising action, story resolution, fiction writing, writing
+      her novel, writing his novel
     weak: story, plot, character, villain, dialogue, storyboard, suspense
   - id: descriptive-writing
     name: descriptive writing
@@ -209,7 +227,8 @@ strands:
     terms: descriptive writing, setting description, character description, describe a setting, describing word, wow word, show don't tell, show
       not tell, sensory detail, descriptosaurus, expanded noun phrase, powerful verb, picture prompt, descriptive paragraph, wanted poster, sentence
       opener, sentence starter, vivid, uplevel, up-level, ambitious vocabulary, zoom in on detail, describe the picture, free write, freewrite,
-      set the scene, creating atmosphere
+      set the scene, creating atmosphere, precise vocabulary, describe a character, describe a place, five senses writing, figurative description,
+      ambitious adjectives
     weak: describe, description, setting, atmosphere, paragraph
   - id: letters-and-diaries
     name: letters and diaries
@@ -220,7 +239,8 @@ strands:
     terms: wrote a letter, write a letter, letter writing, thank you letter, thank you card, thank you note, postcard, pen pal, penpal, diary,
       diary entry, journal entry, recount, formal letter, informal letter, yours sincerely, yours faithfully, dear sir, letter to santa, letter
       to father christmas, tooth fairy note, birthday card, invitation, address the envelope, letter of complaint, wrote to grandma, fan letter,
-      holiday journal, cover letter, wrote an email, blog post
+      holiday journal, cover letter, wrote an email, blog post, wrote to nanny, wrote to his cousin, wrote to her friend, dear diary, writing
+      in role, thank yous
     weak: letter, journal, envelope, card, email, blog
   - id: information-writing
     name: writing to inform
@@ -231,7 +251,7 @@ strands:
     terms: non-chronological report, non chronological report, newspaper report, news report, instruction writing, wrote instructions, explanation
       text, information text, imperative verb, bossy verb, headline, byline, newsletter, family newspaper, own magazine, wrote a review, wrote
       an article, how-to guide, bullet point, topic sentence, wrote a biography, match report, journalist, journalism, five ws, time connective,
-      report writing, zine
+      report writing, zine, wrote a guide, wrote a leaflet, wrote the rules, formal tone, causal conjunction, fact sheet, write a report
     weak: leaflet, report, fact file, instructions, brochure, review
   - id: persuasive-writing
     name: persuasive writing
@@ -241,7 +261,8 @@ strands:
         that lead the reader towards a clear conclusion.]
     terms: persuasive, persuasive letter, persuasive writing, rhetorical question, rhetoric, rule of three, aforest, daforest, counter argument,
       counterargument, balanced argument, discussion text, for and against, ethos pathos logos, direct address, transactional writing, opinion
-      piece, wrote a speech, wrote an advert, slogan, anecdote, call to action, anaphora, discursive, writing to argue, writing to persuade, editorial
+      piece, wrote a speech, wrote an advert, slogan, anecdote, call to action, anaphora, discursive, writing to argue, writing to persuade, editorial,
+      persuasive techniques, persuasive speech, persuasive advert, line of argument, emotive appeal, open letter
     weak: persuade, convince, argument, advert, opinion
   - id: essay-writing
     name: planning and editing writing
@@ -252,7 +273,7 @@ strands:
     terms: proofread, proof read, redraft, first draft, second draft, final draft, essay plan, essay structure, thesis statement, peel paragraph,
       pee paragraph, petal paragraph, point evidence explain, embed quotations, paragraphing, tiptop, discourse marker, cohesion, cohesive device,
       introduction and conclusion, edit her writing, edit his writing, purple pen, word count, paraphrase, precis, bibliography, linking words,
-      analytical paragraph
+      analytical paragraph, essay writing, comparative essay, single paragraph outline, self-edit, peer edit
     weak: essay, draft, edit, paragraph, conclusion, introduction
   - id: word-building
     name: prefixes, suffixes and word roots
@@ -260,7 +281,8 @@ strands:
     involves: ['Many words are built from a root, with beginnings and endings that change the meaning.', Taking a word apart into its smaller
         units gives clues to both its spelling and its sense., 'Related words share a root, so knowing one can unlock a whole family of others.']
     terms: prefix, suffix, root word, word root, word family, morphology, morpheme, etymology, compound word, word origin, word sum, word matrix,
-      adding ing, adding ed, un and dis, ful and less, tion, portmanteau, base word, affix, comparative and superlative
+      adding ing, adding ed, un and dis, ful and less, tion, portmanteau, base word, affix, comparative and superlative, greek roots, latin roots,
+      word building, word parts, prefix re, suffix ly, suffix ment, suffix ness
     weak: root, ending, plural
 - name: Grammar and Vocabulary
   topics:
@@ -273,7 +295,7 @@ strands:
     terms: punctuation, punctuate, full stop, capital letter, comma, apostrophe, question mark, exclamation mark, speech mark, inverted comma,
       quotation mark, semicolon, semi-colon, semi colon, hyphen, ellipsis, parenthesis, possessive apostrophe, direct speech, reported speech,
       comma splice, run-on sentence, oxford comma, its and it's, kung fu punctuation, eats shoots and leaves, new speaker new line, reporting
-      clause
+      clause, commas in a list, possession apostrophe, punctuation marks, missing full stops
     weak: colon, dash, bracket, contraction, capital, sentence
   - id: grammar
     name: grammar
@@ -283,7 +305,7 @@ strands:
         why a sentence works and how to vary it.]
     terms: spag, noun, adjective, adverb, adverbial, determiner, modal verb, passive voice, active voice, proper noun, collective noun, abstract
       noun, word class, parts of speech, mad libs, grammarland, grammarsaurus, jolly grammar, standard english, subject verb agreement, present
-      perfect, past progressive, doing word, naming word
+      perfect, past progressive, doing word, naming word, simple past, possessive pronoun, noun phrase, auxiliary verb, word types
     weak: grammar, verb, tense, pronoun, preposition, clause, sentence, past tense
   - id: vocabulary
     name: vocabulary and word play
@@ -293,7 +315,8 @@ strands:
         all give clues to the meaning of an unfamiliar word.']
     terms: thesaurus, synonym, antonym, word of the day, mrs wordsmith, scrabble, bananagrams, boggle, wordle, crossword, wordsearch, word search,
       anagram, palindrome, idiom, pun, riddle, alphabetical order, word ladder, scattergories, articulate, taboo, bedrock vocabulary, word game,
-      new word, homonym, proverb, tongue twister, upwords, dialect, word meaning, susie dent
+      new word, homonym, proverb, tongue twister, upwords, dialect, word meaning, susie dent, tier 2 words, word wall, word jar, dictionary skills,
+      shades of meaning, word bank
     weak: vocabulary, dictionary, definition, opposite, meaning, joke, slang
   - id: sentences
     name: building sentences
@@ -303,7 +326,8 @@ strands:
         that the result makes sense.]
     terms: subordinate clause, main clause, relative clause, embedded clause, compound sentence, complex sentence, sentence structure, sentence
       types, conjunction, connective, fanboys, fronted adverbial, because but so, jumbled sentence, sentence fragment, silly sentences, colourful
-      semantics, subject and predicate, statement question command, sentence combining
+      semantics, subject and predicate, statement question command, sentence combining, coordinating conjunction, subordinating conjunction, joining
+      word, sentence building, sentence stems, adverbial phrase, extend a sentence
     weak: sentence, clause, phrase
 - name: Spoken English
   topics:
@@ -315,7 +339,8 @@ strands:
         giving reasons and building on points that others have made.']
     terms: show and tell, public speaking, gave a talk, gave a presentation, gave a speech, oracy, english speaking board, esb, spoken language
       endorsement, cue card, speech therapy, speech and language, elocution, just a minute, speaking clearly, listening skills, youth speaks,
-      toastmasters, voice projection, talk to the group, twenty questions, would you rather, speaking and listening, articulation, ted talk
+      toastmasters, voice projection, talk to the group, twenty questions, would you rather, speaking and listening, articulation, ted talk, presentation
+      skills, prepared talk, speak in public, active listening, talking clearly, giving a talk, vote of thanks
     weak: presentation, debate, speech, interview, podcast, discuss, audience, conversation
   - id: drama
     name: drama and performance
@@ -326,7 +351,7 @@ strands:
     terms: drama, drama club, drama group, lamda, stagecoach, youth theatre, am dram, playscript, play script, stage direction, monologue, duologue,
       improv, improvisation game, hot seating, freeze frame, learn lines, learning his lines, learning her lines, acted out, act out, puppet show,
       pantomime, panto, charades, dress rehearsal, in character, perform a play, put on a play, national theatre, screenplay, acting, conscience
-      alley, mime
+      alley, mime, theatre trip, drama class, theatre workshop, readers theatre, tableau, understudy
     weak: theatre, script, role play, audition, stage, rehearsal, lines, matinee
   - id: debate
     name: debate and discussion
@@ -335,5 +360,7 @@ strands:
         calls for listening to other views and replying to what was actually said., Arguing a case aloud means choosing the strongest points and
         presenting them in a convincing order.]
     terms: debating, debate club, debating society, balloon debate, this house believes, rebuttal, point of information, opening statement, closing
-      speech, proposition, devil's advocate, argue both sides, esu, noisy classroom, logical fallacy, straw man, socratic circle, floor debate
+      speech, proposition, devil's advocate, argue both sides, esu, noisy classroom, logical fallacy, straw man, socratic circle, floor debate,
+      debate motion, mock debate, formal debate, debating competition, summing up speech, argue a case, debate mate, speak for the motion, speak
+      against
     weak: debate, motion, argue, opposition
