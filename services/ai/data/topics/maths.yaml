@@ -12,7 +12,7 @@ strands:
     terms: maths, math, mathematics, numeracy, arithmetic, sums, white rose, mathletics, mathseeds, maths factor, doodlemaths, doodle maths, conquermaths,
       corbettmaths, corbett, sparx, hegarty, mymaths, maths genie, dr frost, beast academy, singapore maths, maths no problem, mep, life of fred,
       math-u-see, prodigy, komodo, kumon, sumdog, matific, non calculator, non-calc, calculator paper, functional skills maths, 5-a-day, schofield
-      and sims, power maths, numberphile, mathscity
+      and sims, power maths, numberphile, mathscity, igcse maths, further maths, maths antics, eedi, third space learning, mathswatch
     weak: khan academy, calculator, calculate, foundation paper, higher paper, workbook
   - id: problem-solving
     name: puzzles and problem solving
@@ -22,7 +22,8 @@ strands:
         why something must be true and using known facts to reach new ones.]
     terms: word problem, sudoku, kakuro, kenken, magic square, logic puzzle, logic grid, brain teaser, nrich, ukmt, maths challenge, bar model,
       tower of hanoi, countdown numbers, numbers round, rubik's cube, non-verbal reasoning, trial and improvement, two-step problem, multi-step
-      problem, number puzzle, murderous maths, rush hour, mastermind, nerdle, number pyramid, conjecture, counterexample, rummikub, parallel maths
+      problem, number puzzle, murderous maths, rush hour, mastermind, nerdle, number pyramid, conjecture, counterexample, rummikub, parallel maths,
+      working systematically, always sometimes never, number riddle, maths puzzle, killer sudoku, open middle
     weak: puzzle, logic, chess, reasoning, strategy, work out, proof
 - name: Number
   topics:
@@ -35,7 +36,7 @@ strands:
     terms: counting, count to, counted to, count backwards, numberblocks, numicon, ten frame, subitise, one more, one less, number recognition,
       numeral, door numbers, house numbers, dot to dot, counting bears, abacus, rekenrek, hundred square, number line, snakes and ladders, odd
       and even, odd number, even number, one to one correspondence, teen numbers, number formation, ordinal, number hunt, more or fewer, numberjacks,
-      ten town, count the stairs
+      ten town, count the stairs, counted out, count in order, numbers to 10, numbers to 20, number order, number track
     weak: count, number, how many, dice, bingo, dominoes, uno
   - id: place-value
     name: place value and rounding
@@ -46,7 +47,7 @@ strands:
     terms: place value, tens and ones, tens and units, hundreds tens, dienes, base ten, base 10, partition, arrow cards, round to the nearest,
       nearest ten, nearest hundred, rounding, significant figure, roman numeral, greater than, less than, three digit, four digit, two digit,
       big numbers, how many zeros, googol, place holder, golden beads, expanded form, upper bound, lower bound, error interval, ordering numbers,
-      gattegno
+      gattegno, ones column, tens column, place value chart, value of the digit, ten thousands
     weak: digit, thousand, million, billion, estimate, hundred
   - id: addition-subtraction
     name: addition and subtraction
@@ -57,7 +58,7 @@ strands:
     terms: addition, subtraction, subtract, adding up, add up, added up, taking away, number bond, bonds to 10, column addition, column subtraction,
       column method, carrying the one, regrouping, part whole, fact family, near doubles, count on, mental maths, mental arithmetic, number sentence,
       numbots, shut the box, yahtzee, darts score, keep score, kept score, running total, cuisenaire, sum swamp, pontoon, cribbage, bridging ten,
-      find the difference, missing number, plus 1 book
+      find the difference, missing number, plus 1 book, take away sums, how many left, how many altogether, how many more, totted up, number facts
     weak: add, plus, minus, total, take away, score, borrow, altogether
   - id: times-tables
     name: times tables
@@ -68,7 +69,7 @@ strands:
     terms: times table, timestable, x table, ttrs, tt rockstars, times tables rock stars, hit the button, skip counting, count in 2s, count in
       twos, count in 5s, count in fives, count in tens, count in threes, multiplication facts, multiplication check, multiplication square, times
       tales, percy parker, fizz buzz, nines trick, repeated addition, 7x8, 6x7, 8x8, 9x6, 12x12, 2x, 3x, 4x, 6x, 7x, 8x, 9x, tables practice,
-      waldorf wheel
+      waldorf wheel, timetables rockstars, multiplication table, tables test, counting in 3s, counting in 4s, 11x, 12x
     weak: tables, times, array, lots of, double
   - id: multiplication-division
     name: multiplication and division
@@ -78,7 +79,8 @@ strands:
         be made and deciding what any remainder means.]
     terms: multiplication, multiply, division, divide, divided by, long division, short division, bus stop method, long multiplication, grid method,
       lattice method, chunking, remainder, share equally, shared equally, equal groups, how many each, quotient, divisor, dividend, doubling,
-      halving, napier's bones, bidmas, bodmas, order of operations, inverse operation, multiply by 10, goes into, split the bill
+      halving, napier's bones, bidmas, bodmas, order of operations, inverse operation, multiply by 10, goes into, split the bill, multiplied,
+      shared between, shared out, area model, partial product, times by
     weak: share, left over, each, product, groups of
   - id: factors-and-powers
     name: factors, primes and powers
@@ -89,7 +91,7 @@ strands:
     terms: prime number, prime factor, factor tree, factor pair, hcf, lcm, highest common factor, lowest common multiple, sieve of eratosthenes,
       square number, cube number, square root, cube root, indices, index laws, index notation, standard form, surd, rationalise the denominator,
       powers of ten, to the power of, divisibility, composite number, prime climb, exponent, irrational number, reciprocal, factor bug, common
-      multiple
+      multiple, negative indices, fractional indices, prime factorisation, perfect number
     weak: prime, factor, multiple, power, squared, cubed, root
   - id: negative-numbers
     name: negative numbers
@@ -99,7 +101,8 @@ strands:
         smaller the further they fall below zero.]
     terms: negative number, minus number, below zero, directed number, integer, positive and negative numbers, two negatives, minus times a minus,
       count through zero, across zero, zero pair, double sided counters, absolute value, less than zero, subtracting a negative, adding negatives,
-      minus points, goal difference, under par, temperature difference, past zero, sign rules
+      minus points, goal difference, under par, temperature difference, past zero, sign rules, negative values, ordering negatives, multiplying
+      negatives, negative answer, minus temperatures
     weak: negative, minus, zero, overdrawn
   - id: fractions
     name: fractions
@@ -109,7 +112,8 @@ strands:
         and the top shows how many are taken.]
     terms: fraction, numerator, denominator, equivalent fraction, improper fraction, mixed number, top heavy, common denominator, fraction wall,
       unit fraction, halves, quarters, thirds, fifths, sixths, eighths, three quarters, two thirds, halves and quarters, equal parts, simplest
-      form, lowest terms, cancel down, keep change flip, fraction of an amount, pizza fractions, 1/2, 1/4, 3/4, 1/3, 2/3, 1/8
+      form, lowest terms, cancel down, keep change flip, fraction of an amount, pizza fractions, 1/2, 1/4, 3/4, 1/3, 2/3, 1/8, fraction strips,
+      fraction circles, adding fractions, multiplying fractions, dividing fractions, twelfths
     weak: half, quarter, third, slice, simplify, whole
   - id: decimals
     name: decimals
@@ -118,7 +122,8 @@ strands:
         with decimals depends on lining up digits that have the same place value., Converting between fractions and decimals makes it possible
         to compare quantities given in different forms.]
     terms: decimal, decimal point, decimal place, tenths, hundredths, thousandths, recurring decimal, fdp, ordering decimals, terminating decimal,
-      nought point, zero point, 0.5, 0.25, 0.75, 0.1, one dp, 2dp, decimal equivalent
+      nought point, zero point, 0.5, 0.25, 0.75, 0.1, one dp, 2dp, decimal equivalent, adding decimals, multiplying decimals, dividing decimals,
+      decimal number, decimal fraction, tenths column
     weak: point, convert
   - id: percentages
     name: percentages
@@ -128,7 +133,7 @@ strands:
         of a starting amount.']
     terms: percentage, percent, per cent, percentage increase, percentage decrease, percentage change, reverse percentage, compound interest,
       simple interest, depreciation, multiplier, discount, sale price, half price, vat, service charge, out of 100, 10%, 20%, 25%, 50%, 15%, 30%,
-      profit margin, mark up, growth and decay
+      profit margin, mark up, growth and decay, percent off, percentage of an amount, original price, 5%, 40%, 75%, percentage profit
     weak: sale, interest, tip, off
 - name: Measurement
   topics:
@@ -140,7 +145,8 @@ strands:
         checking them and deciding what a given amount will cover.']
     terms: coin, pence, penny, pennies, piggy bank, pocket money, money box, counting change, right change, how much change, worked out the change,
       pounds and pence, fiver, tenner, 1p, 2p, 5p, 10p, 20p, 50p, play shop, playing shops, toy till, cash register, monopoly, banker, receipt,
-      best buy, unit price, price per, value for money, exact money, pop to the shops, money match, coppers, quid, cheaper
+      best buy, unit price, price per, value for money, exact money, pop to the shops, money match, coppers, quid, cheaper, counted her money,
+      counted his money, paid with, the right coins, total cost, price tag, shopping bill
     weak: money, change, price, pound, shop, cost, till, budget, pay, spend, afford
   - id: time
     name: telling the time
@@ -150,7 +156,8 @@ strands:
         to plan ahead.']
     terms: tell the time, telling the time, told the time, o'clock, half past, quarter past, quarter to, analogue clock, digital clock, clock
       face, 24 hour clock, 24-hour, am and pm, big hand, little hand, minute hand, hour hand, bus timetable, train timetable, how long until,
-      how many minutes, elapsed time, easyread, seconds in a minute, time interval
+      how many minutes, elapsed time, easyread, seconds in a minute, time interval, what time, minutes past, sand timer, read the clock, journey
+      time
     weak: clock, calendar, timetable, duration, stopwatch, timer, minutes, time
   - id: measuring
     name: measuring length, mass and capacity
@@ -160,7 +167,8 @@ strands:
         smaller unit make up the larger.]
     terms: tape measure, metre stick, trundle wheel, centimetre, millimetre, cm, mm, kilogram, millilitre, grams to kilograms, measuring jug,
       balance scales, bucket balance, reading scales, heavier, lighter, heaviest, longest, shortest, taller, height chart, hand span, non-standard
-      units, metric, imperial, convert units, inches, feet and inches, miles to km, half full, holds more, how tall, how heavy, measured the length
+      units, metric, imperial, convert units, inches, feet and inches, miles to km, half full, holds more, how tall, how heavy, measured the length,
+      measured the height, metre rule, litres and millilitres, stones and pounds, longer than, shorter than, estimate the length
     weak: measure, weigh, scales, ruler, length, height, weight, gram, litre, metre, capacity, mass, ml, kg
   - id: area-volume
     name: perimeter, area and volume
@@ -170,7 +178,7 @@ strands:
         measurements are then worked out and combined.']
     terms: perimeter, area of a, surface area, square metre, square centimetre, cubic, cm2, m2, length times width, base times height, compound
       shape, rectilinear, counting squares, volume of a cuboid, volume of a cylinder, frustum, floor area, how much carpet, how many tiles, area
-      of a triangle, composite shape
+      of a triangle, composite shape, square units, cubic centimetre, cubic metre, area of a rectangle, volume of a prism, volume of a sphere
     weak: area, volume, width, cross section
   - id: calendars
     name: days, months and calendars
@@ -179,7 +187,8 @@ strands:
         the order of days and months and counting the gaps between them., 'Words such as yesterday, tomorrow and fortnight describe when events
         happen in relation to one another.']
     terms: how many sleeps, how many days, how many weeks, days of the week, months of the year, leap year, fortnight, yesterday and tomorrow,
-      thirty days has september, days until, weeks until, today's date, days in a year, wall calendar, before and after, crossing off the days
+      thirty days has september, days until, weeks until, today's date, days in a year, wall calendar, before and after, crossing off the days,
+      days in a month, days in a week, what day is it, how many months, order the months, days till
     weak: calendar, date, month, countdown
 - name: Geometry
   topics:
@@ -192,7 +201,7 @@ strands:
     terms: 2d shape, 3d shape, shape hunt, shape sorter, polygon, pentagon, hexagon, octagon, rectangle, quadrilateral, rhombus, trapezium, parallelogram,
       isosceles, equilateral, scalene, cuboid, cylinder, sphere, vertices, vertex, faces and edges, net of a cube, tetrahedron, dodecahedron,
       platonic solid, tangram, pattern blocks, geoboard, polydron, magnatiles, geometry, semicircle, triangular prism, plans and elevations, mobius
-      strip
+      strip, heptagon, nonagon, decagon, oblong, regular polygon, number of sides
     weak: shape, triangle, square, circle, cube, cone, pyramid, prism, net, corner, side
   - id: angles
     name: angles and constructions
@@ -202,7 +211,8 @@ strands:
         a pair of compasses.']
     terms: protractor, right angle, acute, obtuse, reflex angle, interior angle, exterior angle, alternate angles, corresponding angles, co-interior,
       vertically opposite, angles in a triangle, angles on a straight line, missing angle, parallel lines, perpendicular, bisector, bisect, loci,
-      locus, pair of compasses, set square, 90 degrees, 180 degrees, 360 degrees, three figure bearing, congruent
+      locus, pair of compasses, set square, 90 degrees, 180 degrees, 360 degrees, three figure bearing, congruent, angle facts, angle sum, angles
+      in a polygon, measure angles, angle measurer
     weak: angle, degree, parallel, bearing, construction, tangent
   - id: position-symmetry
     name: position and symmetry
@@ -212,7 +222,8 @@ strands:
         relate to a line or a centre.]
     terms: symmetry, symmetrical, line of symmetry, mirror line, rotational symmetry, tessellation, tessellate, coordinates, co-ordinates, quadrant,
       x axis, y axis, battleships, quarter turn, half turn, clockwise, anticlockwise, positional language, centre of rotation, enlargement, translate
-      a shape, reflect a shape, column vector, along the corridor, plot points, transformations, midpoint, similar shapes
+      a shape, reflect a shape, column vector, along the corridor, plot points, transformations, midpoint, similar shapes, symmetry line, reflective
+      symmetry, order of rotation, invariant point, line of reflection
     weak: reflection, rotation, translation, vector, grid, position, left and right
   - id: trigonometry
     name: Pythagoras and trigonometry
@@ -222,7 +233,8 @@ strands:
         to measure can be calculated from a suitable right-angled triangle.]
     terms: pythagoras, pythagorean triple, hypotenuse, trigonometry, trig, sohcahtoa, soh cah toa, sine, cosine, sin cos tan, sine rule, cosine
       rule, opposite and adjacent, angle of elevation, angle of depression, clinometer, exact trig values, inverse tan, right-angled triangle,
-      3 4 5 triangle, missing side, unit circle, a squared plus b squared
+      3 4 5 triangle, missing side, unit circle, a squared plus b squared, pythagoras theorem, trig ratios, sine graph, tangent ratio, 3d trig,
+      half ab sin c, trig graphs
     weak: theorem, adjacent, tan, cos, diagonal
   - id: circles
     name: circles
@@ -231,7 +243,8 @@ strands:
         over three times the distance across its centre., 'Circle geometry names parts such as arcs, chords and tangents and describes how they
         are related.']
     terms: circumference, radius, diameter, pi, pi day, arc length, sector area, area of a circle, circle theorem, cyclic quadrilateral, alternate
-      segment, parts of a circle, pi r squared, 3.14, concentric, radii, angle at the centre
+      segment, parts of a circle, pi r squared, 3.14, concentric, radii, angle at the centre, angle in a semicircle, minor arc, major arc, segment
+      of a circle, quarter circle, 2 pi r, circle formula
     weak: circle, chord, tangent, arc, sector
 - name: Ratio and proportion
   topics:
@@ -243,7 +256,7 @@ strands:
         of one unit often unlocks the problem.']
     terms: ratio, direct proportion, inverse proportion, inversely proportional, unitary method, scale factor, scale up, scale down, scaled the
       recipe, scale drawing, share in a ratio, simplify ratios, parts to, conversion graph, golden ratio, constant of proportionality, double
-      number line, for every
+      number line, for every, equivalent ratio, ratio table, part to whole, proportional, multiplicative relationship, ratio notation
     weak: proportion, scale, rate, mph, per
   - id: rates
     name: speed and other rates
@@ -252,7 +265,8 @@ strands:
         are linked, so knowing any two allows the third to be calculated.', Working with rates involves keeping units consistent and finding the
         amount for a single unit.]
     terms: speed distance time, average speed, miles per gallon, miles per hour, compound measure, rate of change, unit rate, hourly rate, km
-      per hour, pace per km, fuel cost, mpg, flow rate, formula triangle, rates of pay, arrival time, exchange rate, currency conversion
+      per hour, pace per km, fuel cost, mpg, flow rate, formula triangle, rates of pay, arrival time, exchange rate, currency conversion, kilometres
+      per hour, cost per mile, pounds to euros, pay per hour, litres per minute
     weak: mph, speed, rate, per, density
 - name: Algebra
   topics:
@@ -264,7 +278,8 @@ strands:
         general statements in algebra.]
     terms: repeating pattern, abab, ab pattern, number pattern, number sequence, nth term, term to term, fibonacci, triangular number, pascal's
       triangle, arithmetic sequence, geometric sequence, quadratic sequence, linear sequence, common difference, what comes next, continue the
-      pattern, growing pattern, matchstick pattern, fractal, sierpinski, next term, function machine, geometric progression, find the rule
+      pattern, growing pattern, matchstick pattern, fractal, sierpinski, next term, function machine, geometric progression, find the rule, position
+      to term, pattern rule, sequence rule, abb pattern
     weak: pattern, sequence, rule, term
   - id: algebra
     name: expressions and equations
@@ -274,7 +289,8 @@ strands:
         different forms that have exactly the same value.']
     terms: algebra, algebraic, solve for x, find x, linear equation, simultaneous equation, factorise, factorising, expand brackets, expanding
       brackets, like terms, change the subject, rearrange formula, coefficient, dragonbox, inequalities, unknown on both sides, algebra tiles,
-      polynomial, binomial, inverse function, composite function, solving equations, simplify expressions, calculus
+      polynomial, binomial, inverse function, composite function, solving equations, simplify expressions, calculus, solve the equation, solving
+      for x, single bracket, algebraic fraction, algebraic proof, form an equation, x and y
     weak: equation, formula, expression, substitute, unknown, variable, brackets, inequality
   - id: graphs
     name: graphs of equations
@@ -284,7 +300,8 @@ strands:
         each carry meaning.]
     terms: y=mx+c, y = mx + c, mx+c, straight line graph, linear graph, y intercept, y-intercept, parabola, quadratic graph, cubic graph, reciprocal
       graph, exponential graph, table of values, desmos, geogebra, equation of a line, equation of a circle, rise over run, asymptote, area under
-      a curve, sketch the curve, graph transformation, real-life graph, gradient of a line, graphical calculator
+      a curve, sketch the curve, graph transformation, real-life graph, gradient of a line, graphical calculator, plotting graphs, line segment,
+      graphical solution, gradient and intercept, tangent to a curve, non-linear graph
     weak: gradient, graph, intercept, plot, axes, turning point, curve
   - id: quadratics
     name: quadratic equations
@@ -293,7 +310,8 @@ strands:
         involves choosing between factorising, completing the square and using the standard formula.', The solutions of a quadratic equation show
         where its curved graph meets the horizontal axis.]
     terms: quadratic, quadratic formula, quadratic equation, double brackets, completing the square, difference of two squares, discriminant,
-      factorise quadratics, x squared, foil method, trinomial, quadratic inequality, b squared minus 4ac, roots of the equation, triple brackets
+      factorise quadratics, x squared, foil method, trinomial, quadratic inequality, b squared minus 4ac, roots of the equation, triple brackets,
+      quadratic expression, solving quadratics, perfect square, two solutions, ax2+bx+c, expanding binomials
     weak: roots, turning point
 - name: Statistics
   topics:
@@ -305,7 +323,8 @@ strands:
         see which are most common and how groups differ.]
     terms: tally, tally chart, bar chart, bar graph, block graph, pictogram, pie chart, line graph, venn diagram, carroll diagram, frequency table,
       two-way table, scatter graph, line of best fit, histogram, frequency density, cumulative frequency, box plot, stem and leaf, frequency polygon,
-      data handling, statistics, sort by colour, sorted by size, time series, stratified sample, misleading graph
+      data handling, statistics, sort by colour, sorted by size, time series, stratified sample, misleading graph, tallied, dual bar chart, discrete
+      data, continuous data, data collection sheet, draw a graph, five bar gate
     weak: chart, graph, survey, data, table, sort, correlation, questionnaire
   - id: averages
     name: averages and spread
@@ -315,7 +334,8 @@ strands:
         of unusual values.]
     terms: mean median mode, median, the mean, mean average, mode and range, averages, work out the average, batting average, average score, interquartile
       range, quartile, outlier, modal class, estimated mean, grouped data, standard deviation, middle value, moving average, weighted mean, measure
-      of spread, central tendency, goals per game
+      of spread, central tendency, goals per game, find the mean, calculate the mean, find the mode, find the range, summary statistics, lower
+      quartile, upper quartile, average height
     weak: average, mean, mode, range, spread, stats
   - id: probability
     name: probability
@@ -325,5 +345,6 @@ strands:
         what the theory predicts in the long run.]
     terms: probability, tree diagram, sample space, relative frequency, mutually exclusive, independent events, conditional probability, coin
       toss, coin flip, heads or tails, two dice, rolling a six, fifty fifty, even chance, what are the odds, the odds of, chances of, likelihood,
-      monty hall, expected outcome, biased dice, without replacement, permutation, frequency tree, equally likely, set notation
+      monty hall, expected outcome, biased dice, without replacement, permutation, frequency tree, equally likely, set notation, theoretical probability,
+      experimental probability, probability scale, least likely, possible outcomes
     weak: chance, odds, likely, dice, spinner, random, outcome, lottery
