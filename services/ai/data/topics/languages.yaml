@@ -12,7 +12,7 @@ strands:
     terms: foreign language, mfl, modern languages, second language, duolingo, duo lingo, duo streak, memrise, babbel, busuu, rosetta stone, linguascope,
       languagenut, language angels, italki, preply, muzzy, dinolingo, gus on the go, lingodeer, pimsleur, michel thomas, paul noble, language
       transfer, lingotot, native speaker, target language, phrasebook, phrase book, polyglot, linguistics olympiad, esperanto, language exchange,
-      european day of languages
+      european day of languages, language app, language class, language club, language tutor, lingopie, mondly, little pim, languages online
     weak: language, streak, vocab, fluent, duo, anki, quizlet
   - id: french
     name: French
@@ -23,7 +23,9 @@ strands:
     terms: french, francais, français, bonjour, bonsoir, salut, au revoir, merci, s'il vous plait, s'il vous plaît, je m'appelle, ca va, ça va,
       je suis, j'ai, j'aime, je voudrais, j'habite, un deux trois, oui, bonne nuit, avoir, etre, être, aller, passe compose, passé composé, imparfait,
       boulangerie, le chat, le chien, rouge, bleu, vert, jaune, lundi, mardi, ma famille, il pleut, la jolie ronde, petit nicolas, petit prince,
-      alliance francaise, delf, en francais, tres bien, fromage, pomme, quelle heure
+      alliance francaise, delf, en francais, tres bien, fromage, pomme, quelle heure, mon frere, ma soeur, ma mere, mon pere, il y a, je joue,
+      je vais, j'adore, je deteste, comment tu t'appelles, quel age, ou est, bon appetit, a bientot, il fait, quatre, cinq, vingt, est-ce que,
+      francophone, parce que
     weak: france, le, la, les, brittany
     pairs:
       prompt: Match each French word to its meaning.
@@ -45,7 +47,8 @@ strands:
     terms: spanish, espanol, español, hola, adios, adiós, gracias, por favor, buenos dias, buenos días, buenas noches, me llamo, como estas, cómo
       estás, que tal, me gusta, no me gusta, tengo, quiero, quisiera, vivo en, uno dos tres, ser and estar, estar, tener, preterite, perro, gato,
       rojo, azul, verde, amarillo, lunes, mi familia, hermano, hermana, abuela, helado, la cuenta, donde esta, muy bien, de nada, hace sol, rockalingua,
-      salsa spanish, cuantos anos, agua
+      salsa spanish, cuantos anos, agua, hasta luego, buenas tardes, lo siento, me encanta, porque, tambien, hablar, vamos, cuatro, cinco, amigo,
+      mi casa, mi madre, mi padre, te gusta, senora
     weak: spain, el, dora, si
     pairs:
       prompt: Match each Spanish word to its meaning.
@@ -67,7 +70,8 @@ strands:
     terms: german language, german lesson, german tutor, german vocab, in german, learn german, german gcse, deutsch, guten tag, guten morgen,
       gute nacht, auf wiedersehen, tschuss, tschüss, danke, bitte, ich heisse, ich heiße, ich bin, ich habe, ich mag, ich mochte, wie geht's,
       eins zwei drei, der die das, umlaut, dative, hund, katze, meine familie, bruder, schwester, weil, haben, sein, goethe institut, nicos weg,
-      sendung mit der maus, nein, sehr gut, entschuldigung, separable verb
+      sendung mit der maus, nein, sehr gut, entschuldigung, separable verb, ich wohne, ich spiele, ich esse, guten abend, wie alt, schule, meine
+      mutter, mein vater, es gibt, wo ist, gern, ich komme aus
     weak: german, germany, oma, opa, austria
     pairs:
       prompt: Match each German word to its meaning.
@@ -89,7 +93,7 @@ strands:
     terms: welsh language, in welsh, welsh lesson, learn welsh, cymraeg, bore da, prynhawn da, nos da, diolch, croeso, shwmae, sut wyt ti, dw
       i'n hoffi, dw i, hwyl fawr, un dau tri, os gwelwch yn dda, s4c, cyw, urdd, say something in welsh, soft mutation, treiglad, araf, cylch,
       gaelic, gaidhlig, gaeilge, irish language, dia duit, failte, madainn mhath, ciamar a tha thu, tapadh leat, bbc alba, kernewek, manx, cornish
-      language
+      language, clwb cymraeg, da iawn, ysgol, bendigedig, slainte, conas ata tu, go raibh maith agat, speakgaelic
     weak: welsh, irish, cornish, eisteddfod, nain, taid
     pairs:
       prompt: Match each Welsh phrase to its meaning.
@@ -107,7 +111,7 @@ strands:
     terms: latin, minimus, cambridge latin course, clc, caecilius, grumio, matella, metella, suburani, de romanis, ecce romani, lingua latina,
       amo amas amat, salve, salvete, declension, nominative, accusative, genitive, ablative, vocative, est in horto, puella, servus, canis, ancilla,
       principal parts, gerundive, ablative absolute, greek alphabet, classical greek, koine, alpha beta gamma, basil batrakhos, maximum classics,
-      unseen translation
+      unseen translation, latin verbs, latin nouns, latin vocab, quintus, latin primer
     weak: classics, ancient greek, virgil, ovid, motto
     pairs:
       prompt: Match each Latin word to its meaning.
@@ -125,7 +129,8 @@ strands:
         close listening to unfamiliar sounds and attention to polite forms.]
     terms: mandarin, cantonese, chinese characters, in chinese, chinese lesson, pinyin, hanzi, ni hao, nihao, xie xie, zai jian, four tones, hsk,
       yct, stroke order, hellochinese, in japanese, learn japanese, japanese lesson, hiragana, katakana, kanji, romaji, konnichiwa, arigato, arigatou,
-      sayonara, ohayo, ichi ni san, genki, jlpt, wanikani, hangul, in korean, learn korean, annyeong, annyeonghaseyo, kamsahamnida, yi er san
+      sayonara, ohayo, ichi ni san, genki, jlpt, wanikani, hangul, in korean, learn korean, annyeong, annyeonghaseyo, kamsahamnida, yi er san,
+      wo jiao, desu, itadakimasu, talk to me in korean, mandarin class
     weak: chinese, japanese, korean, tones, anime
     pairs:
       prompt: Match each greeting or phrase to its meaning.
@@ -142,7 +147,8 @@ strands:
         clear handshapes and a growing store of everyday signs.']
     terms: bsl, british sign language, sign language, fingerspelling, fingerspell, finger spelling, finger spell, makaton, signalong, sign name,
       handshape, signing, learnt the signs, learned the signs, the sign for, signed thank you, deaf club, deaf tutor, signed story, mr tumble,
-      something special, magic hands, sing and sign, signature level 1, lip pattern, asl, deaf awareness, signing space
+      something special, magic hands, sing and sign, signature level 1, lip pattern, asl, deaf awareness, signing space, bsl alphabet, learn to
+      sign, learning signs, sign supported english, lingvano, non-manual features
     weak: sign, deaf, signed, interpreter
   - id: other-languages
     name: family and community languages
@@ -152,7 +158,8 @@ strands:
         it often and linking speech to its written form.]
     terms: bilingual, heritage language, mother tongue, home language, in polish, polish school, dzien dobry, dziekuje, babcia, farsi, in turkish,
       somali, yoruba, igbo, twi, swahili, jambo, romanian, lithuanian, ukrainian, cyrillic, privet, in russian, portuguese, obrigado, in dutch,
-      swedish, norwegian, hebrew, kalimera, tagalog, hungarian
+      swedish, norwegian, hebrew, kalimera, tagalog, hungarian, bom dia, merhaba, czesc, dobranoc, bulgarian, czech, slovak, latvian, albanian,
+      afrikaans, shona, kurdish, in danish, finnish, modern greek, greek school, vietnamese
     weak: polish, italian, russian, greek, turkish, dutch, saturday school, nonna
     pairs:
       prompt: Match each way of saying thank you to its language.
@@ -210,7 +217,9 @@ strands:
         reply as well as preparing what to say.]
     terms: speaking exam, oral exam, photo card, photocard, general conversation, conversation class, conversation practice, ordered in french,
       ordered in spanish, ordered in german, spoke french, spoke spanish, spoke german, speak french, speak spanish, exchange student, exchange
-      partner, french exchange, au pair, host family, in their language, local language, no english, without using english, tandem partner
+      partner, french exchange, au pair, host family, in their language, local language, no english, without using english, tandem partner, role
+      play in french, role play in spanish, spontaneous speech, spoke to the locals, asked in french, asked in spanish, asked in german, speaking
+      test
     weak: greeting, introduce, order, conversation, phrase, directions, waiter
   - id: listening-and-songs
     name: listening in another language
@@ -221,7 +230,7 @@ strands:
     terms: frere jacques, frère jacques, alouette, sur le pont, tete epaules, alain le lait, comptine, los pollitos, cabeza hombros, la vaca lola,
       feliz navidad, joyeux anniversaire, cumpleanos feliz, french song, spanish song, german song, english subtitles, without subtitles, dubbed,
       french audio, spanish audio, coffee break french, coffee break spanish, dreaming spanish, easy german, comprehensible input, news in slow,
-      trotro, petit ours brun, listening paper
+      trotro, petit ours brun, listening paper, cartoon in french, cartoon in spanish, french radio, french podcast, spanish podcast
     weak: subtitles, gist, listening
   - id: pronunciation
     name: pronunciation in another language
@@ -231,7 +240,8 @@ strands:
         sounds that do not occur in English.]
     terms: french phonics, spanish phonics, german phonics, french accent, spanish accent, rolled r, rolling her rs, rolling his rs, roll the
       r, nasal vowel, liaison, cedilla, circumflex, acute accent, grave accent, tilde, eszett, silent final consonant, sound-spelling link, sound
-      symbol correspondence, trabalenguas, virelangue, french alphabet, spanish alphabet, dictee, forvo, physical french phonics
+      symbol correspondence, trabalenguas, virelangue, french alphabet, spanish alphabet, dictee, forvo, physical french phonics, french sounds,
+      spanish sounds, german sounds, french r, guttural, french pronunciation, spanish pronunciation, german pronunciation
     weak: pronunciation, pronounce, accent, intonation
 - name: Reading and writing
   topics:
@@ -243,7 +253,8 @@ strands:
         those that mislead, speeds up learning a new language.']
     terms: cognate, false friend, faux amis, bilingual dictionary, wordreference, vocab list, vocab test, vocab cards, french words, spanish words,
       german words, french numbers, spanish numbers, french colours, spanish colours, first thousand words, jacques a dit, simon dice, loteria,
-      kloo, french flashcards, spanish flashcards, the french for, the spanish for, the german for, loanword
+      kloo, french flashcards, spanish flashcards, the french for, the spanish for, the german for, loanword, french vocab, spanish vocab, french
+      labels, words in french, words in spanish, words in german, count in french, count in spanish
     weak: vocab, flashcard, vocabulary, phrase
     pairs:
       prompt: Match each word for cat to its language.
@@ -262,7 +273,7 @@ strands:
     terms: conjugate, conjugation, masculine and feminine, masculine, feminine, neuter, grammatical gender, adjective agreement, adjectival agreement,
       infinitive, reflexive verb, er verbs, ir verbs, ar verbs, re verbs, verb endings, verb table, imperfect tense, perfect tense, near future,
       conditional tense, stem-changing, partitive, ne pas, tu and vous, le and la, un and une, mrs vandertramp, conjuguemos, direct object pronoun,
-      definite article
+      definite article, possessive adjective, subject pronoun, gender of nouns, french verbs, spanish verbs, german verbs
     weak: irregular verb, subjunctive, tense, word order, past participle, verb, negation
   - id: reading-and-writing
     name: reading and writing in another language
@@ -272,5 +283,6 @@ strands:
         checking spellings, accents and endings against a reliable source.']
     terms: translate, translated, translate into english, translation into, dual language book, bilingual book, parallel text, graded reader,
       french penpal, french pen pal, spanish penpal, german penpal, wrote in french, wrote in spanish, wrote in german, french book, spanish book,
-      90 word, 150 word, sentence builder, google translate, la chenille qui fait des trous, la oruga, mary glasgow, correspondant
+      90 word, 150 word, sentence builder, google translate, la chenille qui fait des trous, la oruga, mary glasgow, correspondant, writing in
+      french, writing in spanish, reading in french, reading in spanish, french comic, prose translation, translation task
     weak: translation, pen pal, asterix, tintin
