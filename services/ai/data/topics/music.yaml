@@ -11,7 +11,8 @@ strands:
         an ear for how a piece should sound.']
     terms: music, musical instrument, musician, music lesson, music teacher, music practice, music hub, music service, music centre, abrsm, trinity
       grade, rockschool, rsl, grade exam, exam piece, suzuki, kodaly, dalcroze, colourstrings, charanga, yousician, jo jingles, monkey music,
-      music bugs, kindermusik, music with mummy, yolanda's band jam, gcse music, conservatoire, musicianship, aural test
+      music bugs, kindermusik, music with mummy, yolanda's band jam, gcse music, conservatoire, musicianship, aural test, music class, music group,
+      music session, music exam, music medal
     weak: instrument, grade, practice, piece, tune, musical
   - id: singing
     name: singing
@@ -22,7 +23,7 @@ strands:
     terms: sing, sang, sung, singing, singer, choir, chorister, choral, karaoke, vocal, vocal warm up, singing lesson, soprano, alto, tenor, descant,
       a cappella, acapella, sing in a round, in tune, head voice, chest voice, falsetto, solfa, sol-fa, do re mi, young voices, sing up, sea shanty,
       carol singing, campfire song, action song, nursery rhyme, rhyme time, twinkle twinkle, wheels on the bus, old macdonald, wind the bobbin,
-      lullaby, london's burning, harmonies, barbershop
+      lullaby, london's burning, harmonies, barbershop, singalong, sing-along, vocal range, singing teacher, vocal coach, rock choir
     weak: song, voice, lyrics, chorus, verse, round, carol, hum
     order:
       prompt: Put these voices in order, from highest to lowest.
@@ -36,7 +37,7 @@ strands:
     terms: piano, pianist, middle c, hands together, hands separately, left hand part, right hand part, black keys, white keys, arpeggio, broken
       chord, contrary motion, sustain pedal, simply piano, flowkey, hoffman academy, piano adventures, piano time, dozen a day, john thompson,
       synthesia, fur elise, für elise, chopsticks duet, moonlight sonata, einaudi, clair de lune, five finger position, thumb under, hanon, casio,
-      clavinova, accordion, harpsichord, church organ, sonatina
+      clavinova, accordion, harpsichord, church organ, sonatina, piano lesson, piano practice, keyboard lesson, piano scales, digital piano
     weak: keyboard, scales, keys, fingering, pedal, organ
   - id: guitar
     name: playing the guitar or ukulele
@@ -46,7 +47,8 @@ strands:
         shapes and a steady rhythm to carry a song.']
     terms: guitar, guitarist, ukulele, uke, ukelele, bass guitar, electric guitar, acoustic guitar, strum, strumming pattern, fret, fretboard,
       plectrum, capo, barre chord, power chord, open chord, chord change, fingerpicking, fingerstyle, riff, tablature, guitar tab, hammer on,
-      pull off, palm muting, justin guitar, fender, smoke on the water, seven nation army, wonderwall, banjo, mandolin, restring, bassline, whammy
+      pull off, palm muting, justin guitar, fender, smoke on the water, seven nation army, wonderwall, banjo, mandolin, restring, bassline, whammy,
+      guitar lesson, ultimate guitar, guitar solo, chord chart, chord shapes, drop d
     weak: chord, tab, amp, string, bass, tuning, pick
     pairs:
       prompt: Match each guitar word to its meaning.
@@ -63,7 +65,8 @@ strands:
         and small adjustments while playing.]
     terms: violin, viola, cello, double bass, fiddle, harp, violinist, cellist, bow hold, bowing, up bow, down bow, pizzicato, pizz, arco, vibrato,
       rosin, open strings, third position, first position, chin rest, shoulder rest, fiddle time, vamoosh, stringbabies, double stop, spiccato,
-      fingerboard, string quartet, string group, twinkle variations, e string, a string, string crossing
+      fingerboard, string quartet, string group, twinkle variations, e string, a string, string crossing, violin lesson, cello lesson, bow stroke,
+      harmonics, endpin, string orchestra
     weak: bow, string, bridge, pluck, shifting
     order:
       prompt: Put these string instruments in order, from smallest to largest.
@@ -76,7 +79,8 @@ strands:
         to breathe so that each phrase holds together.]
     terms: recorder, descant recorder, flute, clarinet, oboe, bassoon, saxophone, sax, trumpet, cornet, trombone, pbone, pbuzz, tuba, euphonium,
       french horn, tenor horn, bugle, tin whistle, penny whistle, ocarina, harmonica, bagpipes, chanter, fife, piccolo, embouchure, mouthpiece,
-      tonguing, long notes, lip slur, woodwind, valve oil, over the break, three blind mice, kazoo, toot, dood, last post
+      tonguing, long notes, lip slur, woodwind, valve oil, over the break, three blind mice, kazoo, toot, dood, last post, recorder lesson, flugelhorn,
+      baritone horn, brass lesson, overblowing
     weak: reed, brass, valve, blow, horn, slide
     pairs:
       prompt: Match each instrument to how it is played.
@@ -94,7 +98,8 @@ strands:
     terms: drum, drumming, drum kit, drummer, snare, hi-hat, hi hat, cymbal, paradiddle, rudiments, drum fill, djembe, bongo, cajon, tambourine,
       maraca, shaker, claves, castanets, glockenspiel, glock, xylophone, chime bar, boomwhacker, handbell, percussion, body percussion, steady
       beat, keep the beat, clap the rhythm, clapping game, clap back, cup song, metronome, syncopation, ostinato, polyrhythm, beatbox, off beat,
-      ta ti-ti, call and response, pots and pans, bell ringing
+      ta ti-ti, call and response, pots and pans, bell ringing, drumstick, practice pad, rhythm sticks, rhythm pattern, egg shaker, rainmaker,
+      bucket drumming
     weak: rhythm, beat, pulse, clap, triangle, in time, tap
   - id: ensemble
     name: performing with others
@@ -104,7 +109,8 @@ strands:
         to entries, balance and finishing at the same time.']
     terms: youth orchestra, junior orchestra, brass band, wind band, concert band, jazz band, rock band, band practice, band rehearsal, ensemble,
       duet, recital, open mic, busking, busk, jam session, jamming, accompanist, accompaniment, second violin, sectional, music festival, rocksteady,
-      battle of the bands, set list, setlist, soundcheck, played a solo, marching band, music for youth, backing track
+      battle of the bands, set list, setlist, soundcheck, played a solo, marching band, music for youth, backing track, training band, big band,
+      school of rock, played in the concert, quartet
     weak: band, solo, rehearsal, perform, gig, conductor, concert
 - name: Composing
   topics:
@@ -117,7 +123,7 @@ strands:
     terms: composing, compose a tune, own tune, own song, made up a song, made up a tune, wrote a song, songwriting, songwriter, melody, chord
       progression, chord sequence, middle eight, verse and chorus, jingle, soundscape, graphic score, improvise on, improvised a tune, leitmotif,
       theme and variations, ternary form, binary form, rondo, countermelody, pentatonic, musescore, sibelius software, noteflight, harmonise,
-      theme tune, rap
+      theme tune, rap, composed a piece, own melody, own music, making up tunes, wrote lyrics, composition brief
     weak: compose, composition, improvise, motif, hook, bridge, lyrics, sound effects
   - id: music-technology
     name: music technology
@@ -127,7 +133,8 @@ strands:
         before a final version is chosen.']
     terms: garageband, garage band, bandlab, soundtrap, ableton, fl studio, logic pro, cubase, daw, midi, synth, synthesiser, drum machine, sequencer,
       loop pedal, looper, chrome music lab, song maker, incredibox, launchpad, making beats, made a beat, remix a song, mashup, dj, djing, decks,
-      beatmatching, reverb, autotune, multitrack, music production, lo-fi, chiptune, note blocks, stylophone, theremin, mixdown
+      beatmatching, reverb, autotune, multitrack, music production, lo-fi, chiptune, note blocks, stylophone, theremin, mixdown, beat making,
+      drum loop, koala sampler, groovepad, pocket operator, audio interface, beepbox
     weak: track, loop, sample, mix, audacity, microphone, remix, sonic pi
 - name: Reading and understanding music
   topics:
@@ -139,7 +146,8 @@ strands:
         way again.']
     terms: read music, reading music, sheet music, notation, stave, treble clef, bass clef, clef, crotchet, quaver, semiquaver, minim, semibreve,
       dotted note, time signature, bar line, ledger line, sight reading, sight read, sightreading, note names, note values, every good boy, all
-      cows eat grass, manuscript paper, repeat sign, da capo, tied note, triplet, beats in a bar, staff wars, 4/4, 6/8
+      cows eat grass, manuscript paper, repeat sign, da capo, tied note, triplet, beats in a bar, staff wars, 4/4, 6/8, music notes, note reading,
+      staff notation, stick notation, dotted rhythm, anacrusis
     weak: note, rest, bar, score, staff
     pairs:
       prompt: Match each note to its length in crotchet beats.
@@ -160,7 +168,8 @@ strands:
         new pieces and move tunes between them.]
     terms: music theory, grade 5 theory, key signature, circle of fifths, sharps and flats, f sharp, b flat, c major, g major, d major, a minor,
       major and minor, major scale, minor scale, harmonic minor, relative minor, chromatic, semitone, octave, triad, perfect fifth, cadence, tonic
-      and dominant, dominant seventh, transpose, modulation, key change, accidental, ear training, by ear, dorian, chord inversion, blues scale
+      and dominant, dominant seventh, transpose, modulation, key change, accidental, ear training, by ear, dorian, chord inversion, blues scale,
+      whole tone, enharmonic, subdominant, seventh chord, scale degree, perfect cadence
     weak: scales, key, interval, major, minor, sharp, flat, harmony, theory
     pairs:
       prompt: Match each musical term to its meaning.
@@ -177,7 +186,8 @@ strands:
         is heard.]
     terms: tempo, dynamics, timbre, forte, fortissimo, pianissimo, mezzo, crescendo, diminuendo, allegro, adagio, andante, presto, largo, accelerando,
       rallentando, staccato, legato, high and low notes, high notes, low notes, loud and quiet, loud and soft, fast and slow music, bpm, monophonic,
-      polyphonic, homophonic, elements of music, musical terms, unison, drone note
+      polyphonic, homophonic, elements of music, musical terms, unison, drone note, musical elements, getting louder, getting quieter, high and
+      low sounds, sforzando, mezzo piano, vivace
     weak: pitch, texture, loud, volume, duration
     pairs:
       prompt: Match each musical term to its meaning.
@@ -200,7 +210,8 @@ strands:
         each part adds to the overall sound.]
     terms: orchestra, orchestral, instrument families, string section, brass section, peter and the wolf, carnival of the animals, young person's
       guide, proms, family concert, lunchtime concert, live music, symphony hall, albert hall, bridgewater hall, halle, lso, cbso, philharmonic,
-      philharmonia, bach to baby, ten pieces, timpani, baton, busker, bandstand, name the instrument, maestro, evensong
+      philharmonia, bach to baby, ten pieces, timpani, baton, busker, bandstand, name the instrument, maestro, evensong, symphony orchestra, woodwind
+      section, percussion section, chamber music, concert hall, orchestral instruments
     weak: concert, conductor, instrument, interval
     pairs:
       prompt: Match each instrument to its family.
@@ -218,7 +229,8 @@ strands:
     terms: composer, classical music, classic fm, radio 3, mozart, beethoven, bach, handel, vivaldi, haydn, chopin, tchaikovsky, debussy, elgar,
       holst, grieg, stravinsky, prokofiev, saint-saens, britten, vaughan williams, purcell, brahms, schubert, florence price, steve reich, symphony,
       concerto, sonata, overture, opera, aria, fugue, mountain king, ode to joy, planets suite, 1812, magic flute, bolero, fantasia, lark ascending,
-      flight of the bumblebee, brandenburg
+      flight of the bumblebee, brandenburg, mendelssohn, dvorak, rachmaninov, shostakovich, mussorgsky, rossini, gershwin, clara schumann, pachelbel,
+      wagner, verdi
     weak: baroque, classical, nutcracker, four seasons, movement, romantic, minimalism
     pairs:
       prompt: Match each composer to a piece.
@@ -240,7 +252,8 @@ strands:
     terms: jazz, twelve bar blues, 12 bar blues, rock and roll, motown, reggae, hip hop, punk, britpop, heavy metal, grime, k-pop, pop music,
       beatles, abba, bowie, elvis, bob marley, taylor swift, ed sheeran, freddie mercury, bohemian rhapsody, louis armstrong, ella fitzgerald,
       miles davis, stevie wonder, soundtrack, film score, film music, john williams, hans zimmer, musical theatre, show tunes, eurovision, vinyl,
-      record player, playlist, cover version, ragtime, glastonbury festival
+      record player, playlist, cover version, ragtime, glastonbury festival, rock music, rap music, country music, electronic music, michael jackson,
+      billie eilish, cast recording, music genre, scat singing, ska
     weak: album, blues, rock, pop, genre, spotify, hamilton, wicked, disco
     pairs:
       prompt: Match each style to the place where it began.
@@ -258,7 +271,8 @@ strands:
         that melody and rhythm can be organised.]
     terms: world music, folk music, folk song, folk session, gamelan, samba band, samba drumming, steel pan, steel drum, steelpan, calypso, african
       drumming, taiko, sitar, tabla, raga, tala, dhol, didgeridoo, kalimba, mbira, kora, bodhran, jigs and reels, ceilidh band, klezmer, mariachi,
-      panpipes, pan pipes, erhu, koto, oud, gospel choir, afrobeat, bossa nova, throat singing, womad, ravi shankar, surdo, agogo
+      panpipes, pan pipes, erhu, koto, oud, gospel choir, afrobeat, bossa nova, throat singing, womad, ravi shankar, surdo, agogo, traditional
+      music, indian classical, bollywood music, talking drum, son clave, balalaika, folk tune
     weak: folk, samba, bhangra, flamenco, gospel, jig
     pairs:
       prompt: Match each instrument or ensemble to its home.
