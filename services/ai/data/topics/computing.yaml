@@ -11,7 +11,8 @@ strands:
         doing as well as how to operate it.]
     terms: computing, computer science, comp sci, ict, computer skills, coding, programming, coder, programmer, code club, coderdojo, code ninjas,
       hour of code, code.org, codecademy, freecodecamp, craig n dave, craig and dave, isaac computer science, teach computing, barefoot computing,
-      purple mash, bebras, idea award, cs50, digital skills, digital maker badge, hackathon, j277, tech club, icdl
+      purple mash, bebras, idea award, cs50, digital skills, digital maker badge, hackathon, j277, tech club, icdl, computing lesson, coding club,
+      coding class, coding camp, code kingdoms, digital leader
     weak: computer, code, laptop, tech, technology, digital, program
   - id: algorithms
     name: algorithms
@@ -21,7 +22,8 @@ strands:
         and some are more efficient than others.']
     terms: algorithm, flowchart, flow chart, pseudocode, pseudo code, computational thinking, bubble sort, merge sort, insertion sort, binary
       search, linear search, trace table, unplugged coding, cs unplugged, pretend robot, human robot, programmed me, sandwich robot, precise instructions,
-      exact instructions, hello ruby, robot turtles, lightbot, turing tumble, sorting network, big o, shortest path, if then
+      exact instructions, hello ruby, robot turtles, lightbot, turing tumble, sorting network, big o, shortest path, if then, sorting algorithm,
+      searching algorithm, sequence of commands, flowgorithm, pattern recognition, dijkstra
     weak: instructions, sequence, decomposition, abstraction, step by step, command
     order:
       prompt: Put these steps for making a program in order.
@@ -34,7 +36,8 @@ strands:
         it until it behaves as planned.]
     terms: scratch project, on scratch, in scratch, scratch game, scratchjr, scratch jr, scratch junior, sprite, green flag, forever loop, repeat
       block, repeat until, broadcast message, blockly, block coding, coding blocks, tynker, kodable, codespark, code spark, makecode, hopscotch
-      app, osmo coding, 2code, rapid router, code for life, griffpatch, if block, score variable, app inventor, code karts, nested loop
+      app, osmo coding, 2code, rapid router, code for life, griffpatch, if block, score variable, app inventor, code karts, nested loop, scratch
+      animation, scratch cat, when clicked, sprite costume, event block, code blocks, scratch coding
     weak: scratch, block, loop, backdrop, clone, variable
     pairs:
       prompt: Match each coding word to its meaning.
@@ -52,7 +55,8 @@ strands:
     terms: python code, python program, python script, in python, python turtle, pygame, javascript, java, c++, c#, lua, swift playgrounds, thonny,
       replit, trinket, vs code, vscode, pycharm, github, git, for loop, while loop, if statement, elif, if else, print statement, hello world,
       subroutine, data type, concatenation, recursion, object oriented, codecombat, discord bot, compiler, source code, text adventure, user input,
-      parameter, api, advent of code
+      parameter, api, advent of code, wrote a program, wrote some code, lines of code, python project, learning python, mu editor, edublocks,
+      tkinter, jupyter
     weak: python, function, variable, string, array, list, script, syntax, integer, library, class
     pairs:
       prompt: Match each data type to an example.
@@ -69,7 +73,8 @@ strands:
         that it behaves correctly.]
     terms: debug, debugging, debugger, syntax error, logic error, runtime error, error message, traceback, fix the bug, fixed a bug, bug in the
       code, bug in his code, bug in her code, indentation, infinite loop, test data, boundary data, erroneous data, breakpoint, stack overflow,
-      off by one, unit test, input validation, wouldn't run, won't compile, missing bracket, rubber duck, troubleshoot
+      off by one, unit test, input validation, wouldn't run, won't compile, missing bracket, rubber duck, troubleshoot, find the bug, found the
+      bug, fix the code, fixed the code, test plan, name error, type error, error in the code
     weak: bug, error, crash, glitch, test
     pairs:
       prompt: Match each term to its meaning.
@@ -86,7 +91,8 @@ strands:
         and outputs let it act in response.']
     terms: beebot, bee-bot, bee bot, blue-bot, botley, cubetto, code-a-pillar, sphero, ozobot, dash robot, mbot, microbit, micro:bit, micro bit,
       arduino, raspberry pi, pi pico, gpio, makey makey, crumble controller, mindstorms, spike prime, lego boost, wedo, first lego league, vex,
-      robotics, line following, ultrasonic sensor, accelerometer, floor robot, robot mouse, coding critters, esp32, microcontroller
+      robotics, line following, ultrasonic sensor, accelerometer, floor robot, robot mouse, coding critters, esp32, microcontroller, programmed
+      the robot, edison robot, marty the robot, circuit playground, neopixel, kitronik
     weak: robot, sensor, servo, led, breadboard
     pairs:
       prompt: Match each part to its job.
@@ -105,7 +111,7 @@ strands:
     terms: roblox studio, obby, unity engine, in unity, godot, unreal engine, gamemaker, game maker, gdevelop, rpg maker, kodu, bloxels, game
       builder garage, mario maker, makecode arcade, game jam, game dev, level design, platformer, hitbox, collision detection, npc, redstone,
       command block, minecraft education, minecraft mod, modding, mcreator, datapack, twine game, pico-8, playtest, own video game, respawn, fortnite
-      creative
+      creative, own computer game, game engine, game mechanics, tilemap, gdscript
     weak: minecraft, roblox, unity, mod, level, video game
   - id: binary-and-logic
     name: binary and logic
@@ -115,7 +121,8 @@ strands:
         to convert, combine and compare values.']
     terms: binary, denary, hexadecimal, hex code, bits and bytes, byte, kilobyte, megabyte, gigabyte, terabyte, ascii, unicode, logic gate, and
       gate, or gate, not gate, xor, nand, truth table, boolean, binary shift, two's complement, ones and zeros, 1s and 0s, bitmap, colour depth,
-      sample rate, lossy, lossless, run length encoding, huffman, half adder, parity bit, 8 bit, base 2
+      sample rate, lossy, lossless, run length encoding, huffman, half adder, parity bit, 8 bit, base 2, binary number, binary code, binary addition,
+      character set, logic circuit, data representation, bit depth
     weak: bit, pixel, hex, compression, resolution, overflow, nibble
     pairs:
       prompt: Match each binary number to its value.
@@ -137,7 +144,7 @@ strands:
     terms: cpu, gpu, motherboard, graphics card, ssd, hard drive, processor, heatsink, thermal paste, psu, pc build, built a pc, gaming pc, operating
       system, linux, ubuntu, bios, device driver, von neumann, fetch decode execute, clock speed, input device, output device, peripheral, hardware,
       software, embedded system, virtual machine, command line, rom, secondary storage, museum of computing, computing history, ada lovelace,
-      babbage, defragment
+      babbage, defragment, inside a computer, computer parts, parts of a computer, alu, control unit, utility software, touchscreen
     weak: ram, memory, cache, monitor, pc, install, terminal, alan turing
     pairs:
       prompt: Match each part of a computer to its job.
@@ -155,7 +162,8 @@ strands:
         how a message travels from one device to another and back.]
     terms: router, wifi, wi-fi, ethernet, ip address, dns, tcp, http, https, lan, wan, data packet, packet switching, network topology, star topology,
       mac address, bandwidth, broadband, fibre optic, modem, world wide web, berners-lee, how the internet works, data centre, cloud storage,
-      client server, minecraft server, port forwarding, bluetooth, latency, undersea cable, network switch, url, peer to peer
+      client server, minecraft server, port forwarding, bluetooth, latency, undersea cable, network switch, url, peer to peer, local area network,
+      wireless network, access point, network cable, web server, traceroute, isp
     weak: internet, network, server, protocol, packet, ping
     pairs:
       prompt: Match each term to its meaning.
@@ -172,7 +180,8 @@ strands:
         on the quality and range of its training examples.]
     terms: artificial intelligence, ai, machine learning, teachable machine, neural network, training data, chatbot, chatgpt, large language model,
       image recognition, facial recognition, voice assistant, deepfake, turing test, self-driving, recommendation algorithm, generative ai, ai
-      generated, classifier, quick draw, ai for oceans, algorithmic bias, trained a model, speech recognition
+      generated, classifier, quick draw, ai for oceans, algorithmic bias, trained a model, speech recognition, ai model, ai image, ai tool, copilot,
+      machine learning for kids, computer vision, prompt engineering
     weak: alexa, siri, prompt, model, bias
 - name: Information technology
   topics:
@@ -185,7 +194,8 @@ strands:
     terms: touch typing, touch type, typing, dance mat typing, typingclub, typing club, nitro type, ttrs typing, home row, wpm, words per minute,
       qwerty, mouse skills, trackpad, double click, right click, drag and drop, copy and paste, keyboard shortcut, ctrl, caps lock, space bar,
       microsoft word, word document, word processor, google docs, powerpoint, google slides, slideshow, slide transition, save a file, files and
-      folders, usb stick, email attachment, log in, screenshot, chromebook, google drive
+      folders, usb stick, email attachment, log in, screenshot, chromebook, google drive, keyboard skills, google doc, file management, bold and
+      underline, spellcheck, typesy
     weak: keyboard, mouse, font, folder, file, slides, type, print, email, ipad
     pairs:
       prompt: Match each Windows shortcut to its job.
@@ -202,7 +212,8 @@ strands:
         recalculate results and redraw charts whenever the information in it changes.]
     terms: spreadsheet, excel, google sheets, cell reference, autosum, sum formula, vlookup, countif, pivot table, conditional formatting, autofill,
       database, sql, select from where, primary key, foreign key, records and fields, branching database, flat file, relational database, csv,
-      data logger, data logging, google forms, sort and filter, microsoft access, airtable, data entry, rows and columns
+      data logger, data logging, google forms, sort and filter, microsoft access, airtable, data entry, rows and columns, spreadsheet formula,
+      excel formula, data validation, libreoffice calc, database query, drop down list
     weak: cell, formula, data, query, table, field, filter, column
     pairs:
       prompt: Match each spreadsheet word to its meaning.
@@ -220,7 +231,7 @@ strands:
     terms: video editing, edit a video, edited a video, imovie, capcut, davinci resolve, premiere pro, green screen, chroma key, stop motion studio,
       stop motion app, frame rate, keyframe, voiceover, youtube channel, thumbnail, obs, screen recording, vlog, canva, photoshop, gimp, photo
       editing, inkscape, vector graphic, 3d modelling, book creator, gif, export the video, footage, ms paint, tux paint, imedia, jump cut, title
-      screen
+      screen, onion skinning, lumafusion, kinemaster, shotcut, photopea, audio editing, flipaclip
     weak: stop motion, animation, blender, tinkercad, podcast, edit, video, layers, render, audacity
   - id: web-design
     name: making websites
@@ -230,7 +241,8 @@ strands:
         who will visit and checking pages on different screens.]
     terms: html, css, web design, web page, webpage, own website, built a website, made a website, homepage, hyperlink, nav bar, navigation bar,
       stylesheet, div, html tag, flexbox, wordpress, wix, google sites, neocities, domain name, web hosting, inspect element, w3schools, wireframe,
-      responsive design, alt text, front end, bootstrap, user interface
+      responsive design, alt text, front end, bootstrap, user interface, web developer, web development, landing page, squarespace, codepen, site
+      map, embed a video
     weak: website, site, link, tag, blog
     pairs:
       prompt: Match each HTML tag to what it makes.
@@ -250,7 +262,8 @@ strands:
     terms: online safety, internet safety, e-safety, esafety, strong password, password manager, passphrase, two factor, 2fa, phishing, scam email,
       scam text, malware, ransomware, computer virus, antivirus, firewall, encryption, cyber security, cybersecurity, cyberfirst, cyber explorers,
       hacker, hacking, privacy settings, digital footprint, interland, internet legends, thinkuknow, smartie the penguin, safer internet day,
-      pop-up, free robux, social engineering, brute force, sql injection, vpn, computer misuse act
+      pop-up, free robux, social engineering, brute force, sql injection, vpn, computer misuse act, cyber attack, ddos, spyware, trojan virus,
+      secure password, data breach, software update
     weak: password, scam, privacy, personal information, online, cipher, cookies
     pairs:
       prompt: Match each term to its meaning.
@@ -267,5 +280,6 @@ strands:
         including respecting copyright and giving credit to its creator.']
     terms: search engine, search term, search results, keyword search, advanced search, kiddle, swiggle, duckduckgo, sponsored result, page rank,
       web crawler, reverse image search, reliable website, trustworthy website, fake website, tree octopus, clickbait, creative commons, copyright,
-      royalty free, open source, browser tab, web browser, address bar, bookmark a page, seo, filter bubble
+      royalty free, open source, browser tab, web browser, address bar, bookmark a page, seo, filter bubble, search filters, web search, internet
+      search, search operators, image licence, safe search
     weak: google, search, wikipedia, browser, fake news, keyword
