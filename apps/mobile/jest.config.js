@@ -1,0 +1,31 @@
+const ES_MODULES = [
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  'standard-navigation',
+  'gifted-charts-core',
+  'uuid',
+  'rrule-temporal',
+];
+
+const project = (platform) => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/**/*.test.ts?(x)'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+  transformIgnorePatterns: [
+    `/node_modules/(?!${ES_MODULES.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+module.exports = {
+  testTimeout: 90_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [project('ios'), project('android')],
+};

@@ -1,0 +1,2 @@
+/** Called with whatever stopped a screen from drawing. */
+export function reportCrash(_error: unknown): void {}

@@ -1,0 +1,157 @@
+export const accounts = {
+  email: 'E-mail',
+  password: 'Password',
+  newPassword: 'New password',
+  passwordHint: 'At least {{min}} characters.',
+  yourName: 'Your name',
+  familyName: 'Family name',
+  nation: 'Where you live',
+  nationHint: 'For the bank holidays in your planner.',
+  nations: {
+    england: 'England',
+    wales: 'Wales',
+    scotland: 'Scotland',
+    northern_ireland: 'Northern Ireland',
+  },
+  welcome: {
+    headline: 'Everyday learning, written up for you',
+    message:
+      'Log a photo, a voice note or a line. It’s sorted by subject and ready for your report.',
+    create: 'Create your family',
+    join: 'Join a family',
+    childLogin: 'Child login',
+    examples: {
+      science: 'Found frogspawn in the pond',
+      maths: 'Counted the coins in her piggy bank',
+      english: 'Read a chapter aloud to Grandad',
+    },
+    ended: {
+      expired:
+        'Please sign in again. Anything not yet sent is safe on this device, and will go once you do.',
+      revoked:
+        'You no longer have access to that family, so its record has been removed from this device.',
+    },
+  },
+  server: {
+    title: 'Server address',
+    hint: 'Whoever runs your server can tell you this.',
+    placeholder: 'https://record.example.org',
+    unset: 'Not set yet',
+  },
+  signIn: {
+    title: 'Sign in',
+    headline: 'Welcome back',
+    message: 'Sign in to your family’s record.',
+    useLink: 'Forgotten your password? Use a link',
+  },
+  link: {
+    headline: 'Sign in with a link',
+    message:
+      'We’ll e-mail you a link that signs you in. You can choose a new password with it too.',
+    send: 'E-mail me a link',
+    sentTitle: 'Check your e-mail',
+    sent: 'If {{email}} is the confirmed address of an account, a link is on its way. It works once, for {{minutes}} minutes.',
+    sendAgain: 'Send another link',
+    landingHeadline: 'Finish signing in',
+    landingMessage:
+      'Forgotten your password? Choose a new one now, or leave this blank to keep it.',
+    optionalPassword: 'New password (optional)',
+    openApp: 'Open in the app',
+    replaces: '{{name}} is signed in here. Carry on only if you asked for this link yourself.',
+  },
+  create: {
+    headline: 'Create your family',
+    message: 'Try it free. No card needed.',
+    you: 'About you',
+    familyNamePlaceholder: 'The Taylors',
+    firstChild: 'Your first child',
+    submit: 'Start free trial',
+  },
+  child: {
+    add: 'Add a child',
+    name: 'Child’s name',
+    dateOfBirth: 'Date of birth',
+    readingLevel: 'Reading level',
+    levelHints: {
+      pre_reader: 'Not reading yet, or learning letter sounds.',
+      early: 'Sounds out words and short sentences.',
+      developing: 'Reads simple books with a little help.',
+      confident: 'Reads chapter books alone.',
+      ks3: 'Reads texts meant for ages 11 to 14.',
+      gcse: 'Reads texts meant for ages 14 to 16.',
+    },
+    avatar: 'Picture',
+    avatars: {
+      fox: 'Fox',
+      owl: 'Owl',
+      bear: 'Bear',
+      cat: 'Cat',
+      frog: 'Frog',
+      panda: 'Panda',
+      rabbit: 'Rabbit',
+      penguin: 'Penguin',
+      lion: 'Lion',
+      pig: 'Pig',
+    },
+    pin: 'PIN (optional)',
+    pinHint: '4 digits that they type to open their lessons. Setting it needs a connection.',
+    newPin: 'New PIN (optional)',
+    newPinHint: 'A PIN is set. Leave this blank to keep it.',
+    summary: 'Age {{age}} · {{level}}',
+    full: 'A family can have at most {{most}} children.',
+    gone: 'This child is no longer in your family',
+    remove: 'Remove this child',
+    removeTitle: 'Remove {{name}}?',
+    removeMessage:
+      'Their moments, books, lessons and reports will be deleted for good, on every device. Moments shared with another child are kept. Export your record first if you want a copy.',
+    removed: '{{name}} has been removed',
+  },
+  family: {
+    children: 'Children',
+    tools: 'Tools',
+    roles: { owner: 'Owner', partner: 'Partner' },
+    you: 'You',
+    accountHint: 'Names, password, sign out',
+  },
+  account: {
+    title: 'Account',
+    signingIn: 'Signing in',
+    confirmed: 'Confirmed',
+    unconfirmed: 'Not confirmed yet',
+    signOut: 'Sign out',
+    signOutTitle: 'Sign out?',
+    unsent_one:
+      '1 change has not been sent. It will wait on this device until you sign in here again.',
+    unsent_other:
+      '{{count}} changes have not been sent. They will wait on this device until you sign in here again.',
+  },
+  changePassword: {
+    title: 'Change password',
+    current: 'Current password',
+    message: 'Your other devices will be signed out.',
+    done: 'Password changed',
+  },
+  confirm: {
+    title: 'Confirm your e-mail',
+    reason: 'So you can get back in if you forget your password',
+    message: 'Type the code that we sent to {{email}}.',
+    code: 'Code',
+    submit: 'Confirm',
+    resend: 'Send a new code',
+    resent: 'A new code is on its way',
+    done: 'E-mail confirmed',
+  },
+  blocked: {
+    otherTab: {
+      title: 'Open in another tab',
+      message:
+        'Your record can be open in only one tab at a time. Close the other one, then try again.',
+    },
+    failed: {
+      title: 'Your record could not be opened',
+      message:
+        'Check that this device has some free space and that the browser is not in private mode, then try again.',
+    },
+    crashed: { title: 'Something went wrong', message: 'Everything you had saved is safe.' },
+  },
+} as const;

@@ -1,0 +1,7 @@
+import type { ScreenTable } from '../screenTable';
+
+export type CommunityParams = {
+  Community: undefined;
+};
+
+export const communityScreens: ScreenTable<CommunityParams> = {};
