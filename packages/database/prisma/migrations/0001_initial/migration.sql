@@ -230,6 +230,8 @@ CREATE TABLE "Family" (
     "id" UUID NOT NULL,
     "version" INTEGER NOT NULL,
     "syncCounter" INTEGER NOT NULL DEFAULT 0,
+    "syncEpoch" TEXT NOT NULL,
+    "restoredAtVersion" INTEGER,
     "name" TEXT NOT NULL,
     "nation" "Nation" NOT NULL DEFAULT 'england',
     "ownerUserId" UUID NOT NULL,
@@ -328,17 +330,12 @@ CREATE TABLE "Tombstone" (
 CREATE TABLE "AppliedChange" (
     "familyId" UUID NOT NULL,
     "id" UUID NOT NULL,
-    "appliedAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
+    "recordId" UUID NOT NULL,
+    "version" INTEGER NOT NULL,
+    "fields" TEXT[],
+    "restoredFrom" INTEGER,
 
     CONSTRAINT "AppliedChange_pkey" PRIMARY KEY ("familyId","id")
-);
-
--- CreateTable
-CREATE TABLE "SyncEpoch" (
-    "id" INTEGER NOT NULL DEFAULT 1,
-    "epoch" TEXT NOT NULL,
-
-    CONSTRAINT "SyncEpoch_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -438,6 +435,9 @@ CREATE INDEX "Place_familyId_version_idx" ON "Place"("familyId", "version");
 
 -- CreateIndex
 CREATE INDEX "Tombstone_familyId_version_idx" ON "Tombstone"("familyId", "version");
+
+-- CreateIndex
+CREATE INDEX "AppliedChange_recordId_idx" ON "AppliedChange"("recordId");
 
 -- CreateIndex
 CREATE INDEX "Report_familyId_version_idx" ON "Report"("familyId", "version");
