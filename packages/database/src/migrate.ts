@@ -1,4 +1,4 @@
-import { createHash, randomBytes } from 'node:crypto';
+import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -54,9 +54,6 @@ export async function migrate(pool: pg.Pool, migrations = readMigrations()): Pro
     await client.query('BEGIN');
     try {
       await applyPending(client, migrations);
-      await client.query('INSERT INTO "SyncEpoch" VALUES (1, $1) ON CONFLICT DO NOTHING', [
-        randomBytes(8).toString('hex'),
-      ]);
       await client.query('COMMIT');
     } catch (error) {
       await client.query('ROLLBACK');

@@ -7,9 +7,9 @@ export const PASSWORD_LENGTH = { min: 8, max: 200 } as const;
 export const SIGN_IN_LINK_MINUTES = 15;
 export const CONFIRMATION_CODE_DIGITS = 6;
 
-/** A sign-in link is `<server>/#sign-in=<token>`, or `homeed://sign-in#sign-in=<token>` on a phone. */
+/** A sign-in link is `<server>/#sign-in=<token>`; on a phone that page offers to open the app. */
 export const SIGN_IN_LINK_KEY = 'sign-in';
-export const APP_SCHEME = 'homeed';
+export const APP_SCHEME = 'homeedrecord';
 
 export const newPasswordField = z
   .string('Choose a password.')

@@ -1,0 +1,3 @@
+import type { OperatorCommand } from '../command';
+
+export const commands: OperatorCommand[] = [];

@@ -1,0 +1,3 @@
+import type { ServerHook } from './hook';
+
+export const hooks: ServerHook[] = [];
