@@ -37,7 +37,7 @@ export function useChildForm(child: Child | undefined): ChildForm {
   // Fixed at first, so that trying again after a lost reply cannot add the child twice.
   const [id] = useState(() => child?.id ?? uuid());
   const unusedAvatar = AVATARS.find((avatar) => children.every((other) => other.avatar !== avatar));
-  const form = useForm({
+  const form = useForm<z.input<typeof schema>, unknown, z.output<typeof schema>>({
     resolver: zodResolver(schema),
     defaultValues: {
       name: child?.name ?? '',
