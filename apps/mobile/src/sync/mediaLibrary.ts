@@ -1,4 +1,4 @@
-import { mediaKeyOf, specOf, type Kind } from '@homeed/shared/sync/kinds';
+import { KINDS, mediaKeyOf, specOf, type Kind } from '@homeed/shared/sync/kinds';
 import { v4 as uuid } from 'uuid';
 import type { ApiClient } from '../api/client';
 import { ApiError } from '../api/errors';
@@ -68,15 +68,17 @@ export class MediaLibrary {
 
   /** Removes the files of deleted records, unless another record shares them. */
   async release(sql: Sql, kind: Kind, removed: Held[]): Promise<void> {
-    const { media } = specOf(kind);
     const keys = new Set(removed.flatMap(({ shown }) => mediaKeyOf(kind, shown) ?? []));
-    if (!media || keys.size === 0) return;
-    const field = `json_extract(doc, ${fieldPath(kind, media)})`;
-    const inUse = await sql.run<{ key: string }>(
-      `SELECT ${field} AS key FROM records WHERE kind = ? AND ${field} IN ${LIST}`,
-      [kind, JSON.stringify([...keys])],
-    );
-    for (const { key } of inUse) keys.delete(key);
+    for (const user of KINDS) {
+      const { media } = specOf(user);
+      if (!media || keys.size === 0) continue;
+      const field = `json_extract(doc, ${fieldPath(user, media)})`;
+      const inUse = await sql.run<{ key: string }>(
+        `SELECT ${field} AS key FROM records WHERE kind = ? AND ${field} IN ${LIST}`,
+        [user, JSON.stringify([...keys])],
+      );
+      for (const { key } of inUse) keys.delete(key);
+    }
     for (const key of keys) await this.files.remove(key);
   }
 

@@ -40,6 +40,10 @@ model Family {
   version           Int
   /// Raised under this row's lock by every change to the family's records.
   syncCounter       Int               @default(0)
+  /// A restore from backup changes it, so that phones compare afresh.
+  syncEpoch         String            @default(uuid())
+  /// The counter in the backup that was last restored.
+  restoredAtVersion Int?
   name              String
   nation            Nation            @default(england)
   ownerUserId       String            @db.Uuid
@@ -159,18 +163,18 @@ model Tombstone {
   @@index([familyId, version])
 }
 
-/// A queued change that has been applied, so that a repeat of it does nothing.
+/// A queued change that has been applied, so that a repeat of it does nothing. It holds no content.
 model AppliedChange {
-  familyId  String   @db.Uuid
-  family    Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
-  id        String   @db.Uuid
-  appliedAt DateTime @default(now()) @db.Timestamptz(3)
+  familyId     String   @db.Uuid
+  family       Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
+  id           String   @db.Uuid
+  recordId     String   @db.Uuid
+  version      Int
+  /// The names of the fields that it set, which a phone's copy from before a restore must not undo.
+  fields       String[]
+  /// Where it was such a copy, that copy's version.
+  restoredFrom Int?
 
   @@id([familyId, id])
-}
-
-/// One row. A restore from backup changes the epoch, so that phones compare afresh.
-model SyncEpoch {
-  id    Int    @id @default(1)
-  epoch String
+  @@index([recordId])
 }

@@ -1,0 +1,3 @@
+import type { RecordRules } from '../recordRules';
+
+export const bookRules: RecordRules<'books'> = {};

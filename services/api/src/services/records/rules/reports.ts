@@ -1,0 +1,5 @@
+import type { RecordRules } from '../recordRules';
+
+export const reportRules: RecordRules<'reports'> = {};
+
+export const reportProfileRules: RecordRules<'reportProfiles'> = {};
