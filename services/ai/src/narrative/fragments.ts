@@ -1,0 +1,176 @@
+import { isProperName } from './spelling';
+import type { Variety } from './variety';
+import { AUXILIARIES, isFeeling, isFiniteVerb, isPastVerb } from './verbs';
+import { isOrdinaryWord } from './vocabulary';
+import { bare, wordSet, wordsOf } from './words';
+
+/** Verbs that say only that the thing took place, by the noun that heads the fragment. */
+const VERBS_BY_NOUN: [nouns: Set<string>, verbs: string[], needsArticle: boolean][] = [
+  [
+    wordSet('lesson class session workshop rehearsal chat discussion conversation tutorial'),
+    ['had'],
+    true,
+  ],
+  [wordSet('trip walk tour visit hike ride outing hunt ramble'), ['went on'], true],
+  [
+    wordSet('worksheet sheet puzzle jigsaw project poster essay booklet lapbook'),
+    ['worked on'],
+    true,
+  ],
+  [wordSet('test quiz experiment exam investigation survey'), ['did'], true],
+  [wordSet('documentary'), ['watched'], true],
+  [wordSet('podcast audiobook'), ['listened to'], true],
+  [wordSet('lessons training'), ['had'], false],
+  [wordSet('practice revision'), ['did', 'did some'], false],
+  [wordSet('worksheets sheets puzzles'), ['worked on'], false],
+  [
+    wordSet('club choir orchestra beavers cubs scouts rainbows cadets parkrun'),
+    ['went to', 'was at'],
+    false,
+  ],
+];
+
+/** Pursuits and topics, which stand without "a" or "the". */
+const PURSUITS = wordSet(`maths English science art music history geography phonics algebra geometry
+  trigonometry arithmetic grammar punctuation handwriting poetry comprehension dictation division
+  multiplication addition subtraction probability chemistry physics biology electricity magnetism
+  photosynthesis evolution gravity french spanish german latin italian welsh mandarin japanese football
+  rugby cricket tennis badminton netball basketball hockey golf gymnastics athletics ballet yoga karate
+  judo taekwondo archery parkour chess piano violin guitar cello flute recorder ukulele clarinet
+  trumpet pottery origami crochet embroidery woodwork lego minecraft duolingo drama photography theory
+  value money vocabulary vocab work play dance aid safety english`);
+
+const DOING =
+  wordSet(`adding annotating baking balancing blending bouldering bowling building canoeing
+  carving checking chopping climbing coding collecting colouring comparing cooking copying counting
+  crabbing cutting cycling dancing debating debugging designing digging drawing dribbling estimating
+  expanding exploring factorising finding fishing fixing gardening geocaching identifying kayaking
+  knitting labelling learning listening looking making matching measuring mixing multiplying ordering
+  orienteering painting planning planting playing plotting practising printing programming reading
+  researching revising riding rockpooling rounding running sewing simplifying singing skateboarding
+  skating sketching skipping sledging soldering solving sorting sowing spotting subtracting swimming
+  talking telling testing tinkering tracing trampolining trying typing using walking watching weaving
+  weeding weighing whittling working writing`);
+
+const ENDS_PHRASE =
+  wordSet(`of on in at to for with from about by and or but then using without into
+  after before over under round around through up down out again today yesterday this all vs v as so`);
+const DETERMINERS = wordSet(
+  'a an the some more his her their our my another lots two three four five',
+);
+const PRONOUNS = wordSet(
+  `i we he she they it you it's he's she's they're we're i'm there that's there's`,
+);
+const QUESTION_WORDS = wordSet('why how what where when who which');
+const ABOUT_ABSENCE =
+  /\b(?:no|not|never|none|nothing|cancelled|postponed|off|missed|skipped|tomorrow|next (?:week|term|month|\w+day)|booked|ill|poorly|later)\b|n't\b/i;
+
+export function isQuestion(sentence: string): boolean {
+  const words = wordsOf(sentence).map(bare);
+  const [first = '', second = ''] = words;
+  if (/\?$/.test(sentence) && words.length < 14 && !words.some(isPastVerb)) {
+    return QUESTION_WORDS.has(first.replace(/'s$/, '')) || AUXILIARIES.has(first);
+  }
+  if (/^(?:why|how|what|where|who)'s$/.test(first)) return true;
+  return QUESTION_WORDS.has(first) && AUXILIARIES.has(second) && !sentence.includes(',');
+}
+
+/** The opening word as it would stand in mid-sentence. */
+export function lowerOpening(text: string): string {
+  const [first = '', second = ''] = wordsOf(text);
+  const word = bare(first).replace(/'(?:s|d|ll|ve|re)$/, '');
+  const startsTitle =
+    !/[,.:;]$/.test(first) && /^\p{Lu}\p{Ll}/u.test(second) && !isProperName(bare(second));
+  const isWord = isOrdinaryWord(word) || DOING.has(word) || PURSUITS.has(word) || isPastVerb(word);
+  const keep = !isWord || isProperName(word) || /^.\P{Ll}*\p{Lu}/u.test(first);
+  const isGrammar = ENDS_PHRASE.has(word) || (DETERMINERS.has(word) && !/^(?:the|a)$/.test(word));
+  return keep || (startsTitle && !isGrammar && !DOING.has(word))
+    ? text
+    : text.charAt(0).toLowerCase() + text.slice(1);
+}
+
+function withArticle(phrase: string, head: string[]): string {
+  const [first = ''] = head;
+  if (DETERMINERS.has(first) || head.some((word) => word.endsWith("'s"))) return phrase;
+  if (/^(?:first|second|third|last)$/.test(first)) return `a ${phrase}`;
+  return `${/^(?:[aeio]|u(?!ni|k|s)|hour|8|1[18]\b|[FHLMNRSX]\p{Lu})/u.test(phrase) || /^[AEIO]/.test(phrase) ? 'an' : 'a'} ${phrase}`;
+}
+
+/**
+ * Makes a sentence of a note that has no verb, such as "fractions with pizza". Null unless the
+ * fragment is of a shape that is sure to come out grammatical, and true.
+ */
+export function sentenceFromFragment(
+  fragment: string,
+  names: string,
+  isPlural: boolean,
+  variety: Variety,
+): string | null {
+  const [clause = ''] = fragment.split(/[,;:(]| [-–—] /);
+  const words = wordsOf(clause).map(bare);
+  const [first = '', second = ''] = words;
+  const phrase = lowerOpening(fragment);
+  const was = isPlural ? 'were' : 'was';
+  if (!/^[\p{L}\d]/u.test(fragment) || /[=?]/.test(clause)) return null;
+  if (isFeeling(words)) return `${names} ${was} ${phrase}`;
+  if (
+    ABOUT_ABSENCE.test(
+      wordsOf(fragment)
+        .slice(0, words.length + 3)
+        .join(' '),
+    )
+  )
+    return null;
+
+  if (/^(?:how|why|what|where)$/.test(first) && !AUXILIARIES.has(second)) {
+    const isDirect = words
+      .slice(2)
+      .some(
+        (word, at) =>
+          AUXILIARIES.has(word) && at < words.length - 3 && /^(?:how|what)$/.test(first),
+      );
+    return isDirect || second === 'a'
+      ? null
+      : `${names} ${variety.pick(['looked at', 'spent time on'])} ${phrase}`;
+  }
+
+  const end = words.findIndex((word, at) => at > 0 && (ENDS_PHRASE.has(word) || /^\d/.test(word)));
+  const head = words.slice(0, end < 0 ? undefined : end);
+  const noun = head.at(-1) ?? '';
+  const hasVerb = words.some((word, at) => at > 0 && (isFiniteVerb(word) || PRONOUNS.has(word)));
+  const takesObject =
+    DETERMINERS.has(second) || ENDS_PHRASE.has(second) || QUESTION_WORDS.has(second);
+  if (DOING.has(first) && takesObject && !words.some((word) => AUXILIARIES.has(word))) {
+    return `${names} ${variety.pick(['spent time', was, 'spent some time'])} ${phrase}`;
+  }
+  if (hasVerb || PRONOUNS.has(first) || ENDS_PHRASE.has(first) || AUXILIARIES.has(first))
+    return null;
+
+  const duration =
+    /^(?:\d+|an?|half an|two|three|ten|twenty) (?:minutes|hours?) (of|on|at|in|\w+ing)\b/i.exec(
+      clause,
+    );
+  if (duration) return `${names} ${duration[1] === 'of' ? 'had' : 'spent'} ${phrase}`;
+  if (head.length > 4 || head.slice(1).some((word) => DETERMINERS.has(word))) return null;
+  // "soft play 2 hours" needs words that only the parent can supply.
+  if (/^\d/.test(words[end] ?? '')) return null;
+
+  const [, verbs, needsArticle] = VERBS_BY_NOUN.find(([nouns]) => nouns.has(noun)) ?? [];
+  if (verbs) {
+    const verb = DETERMINERS.has(first) ? verbs[0]! : variety.pick(verbs);
+    return `${names} ${verb.replace(/^was/, was)} ${needsArticle ? withArticle(phrase, head) : phrase}`;
+  }
+  if (DOING.has(first) && phrase !== fragment.replace(/^./, (letter) => letter.toUpperCase())) {
+    const isDeed = head.length === 1 || /s$/.test(noun);
+    if (isDeed) return `${names} ${variety.pick(['spent time', 'spent some time'])} ${phrase}`;
+  }
+  const isTopic =
+    PURSUITS.has(noun) || DOING.has(noun) || (/[^su']s$/.test(noun) && head.length <= 3);
+  if (!isTopic || /^(?:lots|loads)$/.test(first) || isPastVerb(first)) return null;
+  return variety.pick([
+    `${names} spent time on ${phrase}`,
+    `${names} spent some time on ${phrase}`,
+    `${names}'s day included ${phrase}`,
+    `Part of ${names}'s day was spent on ${phrase}`,
+  ]);
+}
