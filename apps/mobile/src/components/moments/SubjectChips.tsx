@@ -1,0 +1,40 @@
+import { replaceMainSubject, subjectsOf } from '@homeed/shared/moments/tags';
+import type { Moment } from '@homeed/shared/records/moment';
+import { SUBJECT_NAMES, SUBJECTS, type Subject } from '@homeed/shared/subjects';
+import { useState, type ReactElement } from 'react';
+import { ChoiceChips, type ChipOption } from '@/components/common/Chips';
+import { SUBJECT_ICONS } from '@/components/common/Pill';
+import { useMomentActions } from '@/hooks/useMomentActions';
+import { useTheme } from '@/theme';
+
+export function useSubjectOptions(order: readonly Subject[] = SUBJECTS): ChipOption<Subject>[] {
+  const { subjects } = useTheme();
+  return order.map((value) => ({
+    value,
+    label: SUBJECT_NAMES[value],
+    icon: SUBJECT_ICONS[value],
+    swatch: subjects[value],
+  }));
+}
+
+interface SubjectChipsProps {
+  moment: Moment;
+  label: string;
+  hideLabel?: boolean;
+}
+
+/** Fixes a moment's main subject in one tap. */
+export function SubjectChips({ moment, ...field }: SubjectChipsProps): ReactElement {
+  const { retag } = useMomentActions();
+  // The likeliest come first, and then hold still under the thumb.
+  const [order] = useState(() => [...new Set([...subjectsOf(moment), ...SUBJECTS])]);
+  return (
+    <ChoiceChips
+      {...field}
+      scroll
+      options={useSubjectOptions(order)}
+      value={subjectsOf(moment)[0]}
+      onChange={(subject) => void retag(moment, replaceMainSubject(moment, subject))}
+    />
+  );
+}
