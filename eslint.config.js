@@ -54,7 +54,10 @@ export default tseslint.config(
   {
     files: ['{apps,services,packages}/*/src/**/*.{ts,tsx}'],
     rules: {
-      '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        { allowExpressions: true, allowedNames: ['createStyles'] },
+      ],
     },
   },
   {
