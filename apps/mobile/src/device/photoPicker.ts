@@ -34,7 +34,7 @@ export async function pickPhotos(
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted)
     return 'denied';
   const { assets } = await (source === 'camera'
-    ? ImagePicker.launchCameraAsync({ cameraType: ImagePicker.CameraType.back })
+    ? ImagePicker.launchCameraAsync({ exif: true, cameraType: ImagePicker.CameraType.back })
     : ImagePicker.launchImageLibraryAsync({
         exif: true,
         allowsMultipleSelection: most > 1,
@@ -42,3 +42,16 @@ export async function pickPhotos(
       }));
   return Promise.all((assets ?? []).map((asset) => describe(asset, source)));
 }
+
+let stranded: PickedPhoto[] = [];
+
+/** Android may end the app while its camera is open, and hands the photo over at the next start. */
+export const strandedPhotos = {
+  async find(): Promise<boolean> {
+    const result = await ImagePicker.getPendingResultAsync().catch(() => null);
+    if (!result || !('assets' in result) || !result.assets) return false;
+    stranded = await Promise.all(result.assets.map((asset) => describe(asset, 'gallery')));
+    return true;
+  },
+  take: (): PickedPhoto[] => stranded.splice(0),
+};

@@ -34,7 +34,7 @@ export const MomentCard = memo(function MomentCard({ moment }: { moment: Moment 
   const hasSiblings = useChildren().length > 1;
   const subjects = subjectsOf(moment);
   const isVoice = moment.kind === 'voice';
-  const words = summaryOf(moment) || (heardNoSpeech(moment) ? t('moments.voice.noSpeech') : '');
+  const words = summaryOf(moment);
   const heading = [timeOf(moment.capturedAt), hasSiblings && names, placeLabel(moment)];
   return (
     <Card padded={false} edge={useEdgeColour(moment)} testID="moment-card">
@@ -52,15 +52,18 @@ export const MomentCard = memo(function MomentCard({ moment }: { moment: Moment 
             )}
           </Row>
           {words ? <Text numberOfLines={3}>{words}</Text> : null}
+          {!words && isVoice && (
+            <Text colour="quiet">
+              {t(heardNoSpeech(moment) ? 'moments.voice.noSpeech' : 'moments.voiceNote')}
+            </Text>
+          )}
           {(isVoice || subjects.length > 0) && (
             <Row wrap gap="xs">
               {isVoice && (
                 <Pill
                   icon="mic"
                   label={
-                    moment.durationSec
-                      ? clockLabel(moment.durationSec)
-                      : t('moments.untitled.voice')
+                    moment.durationSec ? clockLabel(moment.durationSec) : t('moments.kinds.voice')
                   }
                 />
               )}

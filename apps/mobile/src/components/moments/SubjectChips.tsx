@@ -2,6 +2,7 @@ import { replaceMainSubject, subjectsOf } from '@homeed/shared/moments/tags';
 import type { Moment } from '@homeed/shared/records/moment';
 import { SUBJECT_NAMES, SUBJECTS, type Subject } from '@homeed/shared/subjects';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ChoiceChips, type ChipOption } from '@/components/common/Chips';
 import { SUBJECT_ICONS } from '@/components/common/Pill';
 import { useMomentActions } from '@/hooks/useMomentActions';
@@ -17,23 +18,19 @@ export function useSubjectOptions(order: readonly Subject[] = SUBJECTS): ChipOpt
   }));
 }
 
-interface SubjectChipsProps {
-  moment: Moment;
-  label: string;
-  hideLabel?: boolean;
-}
-
 /** Fixes a moment's main subject in one tap. */
-export function SubjectChips({ moment, ...field }: SubjectChipsProps): ReactElement {
+export function SubjectChips({ moment, label }: { moment: Moment; label?: string }): ReactElement {
+  const { t } = useTranslation();
+  const [main] = subjectsOf(moment);
   const { retag } = useMomentActions();
   // The likeliest come first, and then hold still under the thumb.
   const [order] = useState(() => [...new Set([...subjectsOf(moment), ...SUBJECTS])]);
   return (
     <ChoiceChips
-      {...field}
+      label={label ?? t(main ? 'moments.tags.main' : 'moments.tags.first')}
       scroll
       options={useSubjectOptions(order)}
-      value={subjectsOf(moment)[0]}
+      value={main}
       onChange={(subject) => void retag(moment, replaceMainSubject(moment, subject))}
     />
   );

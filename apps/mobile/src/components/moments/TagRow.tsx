@@ -16,7 +16,7 @@ export function TagRow({ tag, by }: { tag: SubjectTag; by: Moment['subjectsBy'] 
   const certainty = certaintyOf(tag, by);
   const words = tag.why?.map((word) => t('moments.tags.quoted', { word })).join(', ');
   return (
-    <Row gap="md">
+    <Row gap="md" align="flex-start">
       <IconTile name={SUBJECT_ICONS[tag.subject]} swatch={subjects[tag.subject]} />
       <Column gap="none" fill>
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>

@@ -1,6 +1,9 @@
 import { usualActivities } from '@homeed/shared/moments/usualActivities';
+import { useQuery } from '@tanstack/react-query';
 import { useMemo } from 'react';
 import { t } from '@/locales';
+import { useSession } from '@/session/useSession';
+import { queryKeys } from './keys';
 import { useRecordFields } from './records';
 
 const RECENT_NOTES = 400;
@@ -17,4 +20,24 @@ export function useUsualActivities(): string[] {
       }),
     [moments, plans],
   );
+}
+
+/** Moments that wait on a parent, as against on their write-up. */
+export function useReviewCount(): number {
+  const { records } = useSession();
+  const { data } = useQuery({
+    queryKey: [...queryKeys.records('moments'), 'toReview'],
+    // Both counts use an index over few rows, where asking for finished ones would walk the whole diary.
+    queryFn: async () => {
+      const [unapproved, unwritten] = await Promise.all([
+        records.count('moments', { where: { approved: false } }),
+        records.count('moments', {
+          where: { approved: false, aiState: ['pending', 'processing'] },
+        }),
+      ]);
+      return unapproved - unwritten;
+    },
+    staleTime: Infinity,
+  });
+  return data ?? 0;
 }

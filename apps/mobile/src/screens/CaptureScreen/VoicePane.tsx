@@ -86,9 +86,6 @@ export function VoicePane({ voice }: { voice: VoiceNote }): ReactElement {
           <Text variant="strong" centred>
             {action}
           </Text>
-          <Text variant="small" colour="quiet" centred>
-            {t('moments.voice.limit')}
-          </Text>
         </Touchable>
       )}
     </>

@@ -1,6 +1,11 @@
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { messageOf } from '@/api/errors';
-import { pickPhotos, type PhotoSource, type PickedPhoto } from '@/device/photoPicker';
+import {
+  pickPhotos,
+  strandedPhotos,
+  type PhotoSource,
+  type PickedPhoto,
+} from '@/device/photoPicker';
 import { preparePhoto } from '@/device/preparePhoto';
 import { t } from '@/locales';
 
@@ -39,11 +44,11 @@ export function usePhotoTray(): PhotoTray {
     }
   }
 
-  async function add(source: PhotoSource): Promise<void> {
+  async function fill(pick: (most: number) => Promise<PickedPhoto[] | 'denied'>): Promise<void> {
     const room = MOST_PHOTOS - photos.length;
     setProblems([]);
     try {
-      const picked = await pickPhotos(source, Math.max(1, room));
+      const picked = await pick(Math.max(1, room));
       setDenied(picked === 'denied');
       if (picked === 'denied') return;
       if (picked.length > room) report(t('moments.photo.tooMany', { most: MOST_PHOTOS }));
@@ -57,12 +62,18 @@ export function usePhotoTray(): PhotoTray {
     }
   }
 
+  useEffect(() => {
+    const found = strandedPhotos.take();
+    if (found.length > 0) void fill(async () => found);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- only as the sheet opens
+  }, []);
+
   return {
     photos,
     preparing,
     denied,
     problems,
-    add,
+    add: (source) => fill((most) => pickPhotos(source, most)),
     remove: (photo) => setPhotos((all) => all.filter((other) => other !== photo)),
     clear: () => setPhotos([]),
   };

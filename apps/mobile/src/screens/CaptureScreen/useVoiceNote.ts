@@ -97,6 +97,7 @@ export function useVoiceNote(onTake: (take: Take) => void): VoiceNote {
       clearInterval(timer);
       leaving.remove();
     };
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- effect events are not dependencies
   }, [status]);
 
   useEffect(() => {

@@ -33,7 +33,7 @@ export function FilterBar({ diary }: { diary: Diary }): ReactElement {
       <Shelf gap="sm" role="group" aria-label={t('moments.diary.filters')}>
         {(children.length > 1 || child) && (
           <Chip
-            label={child?.label ?? t('common.everyone')}
+            label={child?.label ?? t('common.child')}
             leading={child?.leading}
             icon={child ? undefined : 'face'}
             selected={!!child}

@@ -57,10 +57,8 @@ export function WriteUp({ moment, onEdit }: WriteUpProps): ReactElement {
           ))}
           {!moment.approved && (
             <SubjectChips
-              key={tags.length}
-              hideLabel
+              key={moment.subjectsBy === null ? 'untagged' : 'tagged'}
               moment={moment}
-              label={t('moments.tags.main')}
             />
           )}
         </>

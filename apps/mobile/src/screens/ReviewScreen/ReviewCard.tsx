@@ -39,7 +39,6 @@ export function ReviewCard({ moment, brief, onEdit }: ReviewCardProps): ReactEle
   return (
     <Card edge={useEdgeColour(moment)} testID="review-card" style={styles.card}>
       <Touchable
-        aria-label={t('moments.review.open', { names, when: whenLabel(moment) })}
         onPress={() => navigation.navigate('Moment', { id: moment.id })}
         style={styles.heading}
       >
@@ -61,9 +60,7 @@ export function ReviewCard({ moment, brief, onEdit }: ReviewCardProps): ReactEle
           {tags.map((tag) => (
             <TagRow key={tag.subject} tag={tag} by={moment.subjectsBy} />
           ))}
-          {moment.narrative && (
-            <SubjectChips hideLabel moment={moment} label={t('moments.tags.main')} />
-          )}
+          {moment.narrative && <SubjectChips moment={moment} />}
           <Row>
             <Button
               compact

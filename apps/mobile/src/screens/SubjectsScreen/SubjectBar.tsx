@@ -27,11 +27,7 @@ export function SubjectBar({
   const styles = useStyles(createStyles);
   const swatch = useTheme().subjects[subject];
   return (
-    <Touchable
-      aria-label={t('moments.subjects.bar', { subject: SUBJECT_NAMES[subject], count })}
-      onPress={onPress}
-      style={styles.row}
-    >
+    <Touchable onPress={onPress} style={styles.row}>
       <IconTile name={SUBJECT_ICONS[subject]} size={36} swatch={swatch} />
       <Column gap="xs" fill>
         <Row>

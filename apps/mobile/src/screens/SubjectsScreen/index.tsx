@@ -75,7 +75,9 @@ export function SubjectsScreen({ route }: ScreenProps<'Subjects'>): ReactElement
                     <IconTile name={SUBJECT_ICONS[subject]} swatch={theme.subjects[subject]} />
                   }
                   title={SUBJECT_NAMES[subject]}
-                  subtitle={t('moments.subjects.lastLogged', { day: lastDay ? shortDay(lastDay) : '' })}
+                  subtitle={t('moments.subjects.lastLogged', {
+                    day: lastDay ? shortDay(lastDay) : '',
+                  })}
                   onPress={() => openDiary(subject)}
                 />
               ))}

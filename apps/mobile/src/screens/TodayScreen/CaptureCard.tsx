@@ -44,23 +44,23 @@ export function CaptureCard({ name, onCapture }: CaptureCardProps): ReactElement
   return (
     <LinearGradient colors={SKY} start={{ x: 0, y: 0 }} end={{ x: 1, y: 1 }} style={styles.card}>
       <Backdrop />
-      <Touchable
-        aria-label={t('moments.today.log')}
-        onPress={() => onCapture('text')}
-        style={styles.main}
-      >
-        <Column gap="xs" fill>
-          <Text variant="title" style={styles.ink}>
-            {t('moments.today.log')}
-          </Text>
-          <Text variant="caption" numberOfLines={2} style={styles.ink}>
-            {t('moments.today.prompt', { name })}
-          </Text>
-        </Column>
-        <View style={styles.plus}>
-          <Icon name="add" size={32} tint={accent} />
-        </View>
-      </Touchable>
+      <Column gap="xs" justify="center" style={styles.main}>
+        <Text aria-hidden variant="title" style={styles.ink}>
+          {t('moments.today.log')}
+        </Text>
+        <Text variant="caption" numberOfLines={2} style={styles.ink}>
+          {t('moments.today.prompt', { name })}
+        </Text>
+        <Touchable
+          aria-label={t('moments.today.log')}
+          onPress={() => onCapture('text')}
+          style={[StyleSheet.absoluteFill, styles.target]}
+        >
+          <View style={styles.plus}>
+            <Icon name="add" size={32} tint={accent} />
+          </View>
+        </Touchable>
+      </Column>
       <Row wrap style={styles.kinds}>
         {KINDS.map((kind) => (
           <Touchable
@@ -83,7 +83,8 @@ export function CaptureCard({ name, onCapture }: CaptureCardProps): ReactElement
 const styles = StyleSheet.create({
   card: { borderRadius: RADIUS.xl, overflow: 'hidden' },
   backdrop: { position: 'absolute', top: 0, right: 0, pointerEvents: 'none' },
-  main: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md, minHeight: 124, padding: 20 },
+  main: { minHeight: 124, padding: 20, paddingRight: 92 },
+  target: { alignItems: 'flex-end', justifyContent: 'center', paddingRight: 20 },
   ink: { color: onAccent },
   plus: {
     width: 60,

@@ -3,9 +3,12 @@ import type { Child } from '@homeed/shared/records/family';
 import type { Moment } from '@homeed/shared/records/moment';
 import { useNavigation } from '@react-navigation/native';
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useEffect } from 'react';
 import { firstName } from '@/components/common/ChildPickers';
+import { strandedPhotos } from '@/device/photoPicker';
 import { useMe } from '@/hooks/queries/family';
-import { useRecordCount, useRecordFields, useRecords } from '@/hooks/queries/records';
+import { useReviewCount } from '@/hooks/queries/moments';
+import { useRecordFields, useRecords } from '@/hooks/queries/records';
 import { useSubscribeGate } from '@/hooks/useSubscribeGate';
 import { useToday } from '@/hooks/useToday';
 import { t } from '@/locales';
@@ -37,13 +40,18 @@ export function useTodayScreen(): TodayState {
   const child = useSelectedChild();
   const childId = child?.id;
   const name = firstName({ name: useMe().displayName });
+  useEffect(() => {
+    void strandedPhotos
+      .find()
+      .then((found) => found && navigation.navigate('Capture', { kind: 'photo' }));
+  }, [navigation]);
   return {
     day,
     greeting: t(`moments.today.${partOfDay()}`, { name }),
     child,
     moments: useRecords('moments', { childId, from: day, to: day, limit: MOST_SHOWN }),
     hasHistory: Boolean(useRecordFields('moments', ['id'], { childId, limit: 1 }).data?.length),
-    toReview: useRecordCount('moments', { where: { approved: false } }).data ?? 0,
+    toReview: useReviewCount(),
     open: {
       capture: gate((kind: Moment['kind']) => navigation.navigate('Capture', { kind })),
       review: () => navigation.navigate('Review'),
