@@ -88,3 +88,33 @@ export function formatDayMonth(day: Day): string {
 export function formatDay(day: Day): string {
   return `${formatDayMonth(day)} ${day.slice(0, 4)}`;
 }
+
+export const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+] as const;
+
+/** 0 is Monday. */
+export function weekdayOf(day: Day): number {
+  return (new Date(day).getUTCDay() + 6) % 7;
+}
+
+export function weekdayName(day: Day): string {
+  return WEEKDAY_NAMES[weekdayOf(day)] ?? '';
+}
+
+export function lastDayOfMonth(day: Day): Day {
+  return new Date(Date.UTC(Number(day.slice(0, 4)), Number(day.slice(5, 7)), 0))
+    .toISOString()
+    .slice(0, 10);
+}
+
+/** Every day from `from` to `to`, both included. */
+export function eachDay(from: Day, to: Day): Day[] {
+  return Array.from({ length: daysBetween(from, to) + 1 }, (_, index) => shiftDay(from, index));
+}

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { parseRepeat } from '../planner/repeat';
 import { MAX_CHILDREN } from './family';
 import {
   dayField,
@@ -15,8 +16,17 @@ export const calendarItemSchema = z.object({
   title: requiredTextField('The title', 120),
   childIds: z.array(idField).max(MAX_CHILDREN),
   startAt: instantField,
-  durationMin: z.number().int().min(1).max(1440),
-  rrule: textField('The repeat rule', 200).nullable(),
+  durationMin: z
+    .number('Say how many minutes it lasts.')
+    .int('Give the length in whole minutes.')
+    .min(1, 'An activity lasts at least a minute.')
+    .max(1440, 'An activity can last at most 24 hours.'),
+  rrule: textField('The repeat rule', 200)
+    .refine(
+      (rrule) => parseRepeat(rrule) !== null,
+      'A repeat can be FREQ=DAILY, FREQ=WEEKLY with BYDAY, or FREQ=MONTHLY with BYMONTHDAY.',
+    )
+    .nullable(),
   exceptions: z.array(dayField).max(5000),
 });
 export type CalendarItem = z.infer<typeof calendarItemSchema>;
