@@ -7,6 +7,7 @@ import { route, type Route } from '../http/route';
 import { notFound } from '../refusal';
 import type { StoredMedia } from '../services/media/store';
 import { receiveUpload } from '../services/media/upload';
+import { queueWriteUpsWaitingFor } from '../services/writeUps/queue';
 
 function send(res: Response, { path, contentType }: StoredMedia): Promise<void> {
   const options = { root: dirname(path), headers: { 'Content-Type': contentType } };
@@ -23,6 +24,7 @@ export const routes: Route[] = [
     const stamp = { queuedAt: req.get(CHANGE_HEADERS.queuedAt) };
     const { queuedAt } = parseInput(changeStampSchema, stamp, 400);
     await receiveUpload(ctx, caller, { key, bytes: body, queuedAt });
+    await queueWriteUpsWaitingFor(ctx, caller.familyId, key);
   }),
 
   route(downloadMedia, async ({ ctx, caller, params, res }) => {

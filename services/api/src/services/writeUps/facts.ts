@@ -1,9 +1,11 @@
 import type { MomentFacts } from '@homeed/ai/privacy/gate';
 import type { Correction } from '@homeed/ai/sorting/types';
 import type { Db, Family } from '@homeed/database/client';
-import { dayOf } from '@homeed/shared/days';
+import { dayOf, instantAt, shiftDay } from '@homeed/shared/days';
+import { isForChild, itemUnderWay } from '@homeed/shared/planner/occurrences';
 import { MAX_NOTE_CHARACTERS, type Moment, type SubjectTag } from '@homeed/shared/records/moment';
 import type { Subject } from '@homeed/shared/subjects';
+import { listRecords } from '../records/rows';
 
 const MOST_CORRECTIONS = 200;
 
@@ -30,6 +32,20 @@ async function correctionsFor(db: Db, familyId: string, momentId: string): Promi
   );
 }
 
+/** The title of what the calendar had these children doing at the time. */
+async function activityDuring(db: Db, familyId: string, moment: Moment): Promise<string> {
+  const capturedAt = new Date(moment.capturedAt);
+  const items = await listRecords(db, familyId, 'calendarItems', {
+    startAt: { lte: capturedAt },
+    OR: [
+      { rrule: { not: null } },
+      { startAt: { gte: new Date(instantAt(shiftDay(dayOf(capturedAt), -1))) } },
+    ],
+  });
+  const theirs = items.filter((item) => moment.childIds.every((id) => isForChild(item, id)));
+  return itemUnderWay(theirs, capturedAt)?.title ?? '';
+}
+
 /** What a write-up is made from, before the privacy gate. It holds no place or coordinates. */
 export async function factsOf(
   db: Db,
@@ -44,7 +60,7 @@ export async function factsOf(
     note: moment.text || parentsWords || '',
     transcript: moment.transcript ?? '',
     photoText: moment.photoText ?? '',
-    activity: '',
+    activity: await activityDuring(db, family.id, moment),
     chosenSubjects: chosenSubjectsOf(moment),
     corrections: await correctionsFor(db, family.id, moment.id),
     inEngland: family.nation === 'england',

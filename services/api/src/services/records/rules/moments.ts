@@ -1,5 +1,7 @@
 import { needsSubject, type Moment } from '@homeed/shared/records/moment';
+import { sourceChanged } from '@homeed/shared/sync/momentEdits';
 import { invalid } from '../../../refusal';
+import { queueWriteUp } from '../../writeUps/queue';
 import type { RecordRules } from '../recordRules';
 
 const WRITE_UP_SOURCES = ['text', 'transcript', 'childIds', 'mediaKey', 'narrative'];
@@ -11,6 +13,13 @@ export const momentRules: RecordRules<'moments'> = {
     }
     if (fields.approved && next.approved && needsSubject(next)) {
       throw invalid('Choose a subject before approving this moment.', 'needs_subject');
+    }
+  },
+
+  afterSave({ records, current, next }) {
+    const wasQueued = current?.aiState === 'pending' && !sourceChanged(current, next);
+    if (next.aiState === 'pending' && !wasQueued) {
+      records.afterCommit(() => queueWriteUp(records.ctx, next));
     }
   },
 
