@@ -1,9 +1,11 @@
-import { carrySubject, mendSplices } from './clauses';
+import { carrySubject, joinSentences, mendSplices } from './clauses';
 import { isQuestion } from './fragments';
 import { nameInOpening } from './opening';
+import { namesSomeoneElse, POINTS_TO_ONE_CHILD } from './people';
 import { asSentence } from './sentences';
 import { mentions } from './tidy';
 import type { Variety } from './variety';
+import { isHumanDeed } from './verbs';
 import { listOf } from './words';
 
 function quotationOf(sentences: string[]): string {
@@ -24,12 +26,38 @@ export function quote(sentences: string[], firstNames: string[], variety: Variet
     `From ${names}'s day:`,
     `We noted this for ${names}:`,
     `The entry for ${names} says:`,
-    `Logged for ${names} at the time:`,
+    `Logged for ${names}:`,
     `A note about ${names} reads:`,
     `In ${names}'s diary we put:`,
     `This was recorded for ${names}:`,
+    `For ${names}, we wrote:`,
+    `${names}'s diary has this:`,
+    `Of ${names}'s day, we noted:`,
+    `We jotted down for ${names}:`,
   ]);
   return `${lead} ${quotationOf(sentences)}`;
+}
+
+/** The sentences with the children named in the first that allows it; null if none does. */
+function nameChildren(
+  sentences: string[],
+  firstNames: string[],
+  variety: Variety,
+): string[] | null {
+  for (const [index, sentence] of sentences.entries()) {
+    const named = nameInOpening(sentence, firstNames, variety);
+    if (named) return sentences.with(index, named);
+    // Past another person, a pronoun or a missing subject could be theirs.
+    if (namesSomeoneElse(sentence) || POINTS_TO_ONE_CHILD.test(sentence) || /\bI\b/.test(sentence))
+      break;
+    if (
+      !isHumanDeed(sentences[index + 1] ?? '') &&
+      !/^(?:we|s?he)\b/i.test(sentences[index + 1] ?? '')
+    )
+      break;
+  }
+  const isNamed = firstNames.some((name) => sentences.some((text) => mentions(text, name)));
+  return isNamed ? sentences : null;
 }
 
 /** Retells tidied sentences as a parent's account, by first name, adding no fact. */
@@ -45,13 +73,15 @@ export function retell(sentences: string[], firstNames: string[], variety: Varie
     return `${lead} ${quotationOf(sentences)}`;
   }
 
-  const isNamedLater = firstNames.some((name) => rest.some((text) => mentions(text, name)));
-  const opening = nameInOpening(first, firstNames, variety) ?? (isNamedLater ? first : null);
-  if (!opening) return quote(sentences, firstNames, variety);
+  const opened = nameChildren(sentences, firstNames, variety);
+  if (!opened) return quote(sentences, firstNames, variety);
 
-  const told = [asSentence(mendSplices(opening, firstNames))];
-  for (const sentence of rest) {
-    told.push(asSentence(mendSplices(carrySubject(sentence, told, firstNames), firstNames)));
+  const told: string[] = [];
+  for (const sentence of opened) {
+    const next = asSentence(mendSplices(carrySubject(sentence, told, firstNames), firstNames));
+    const joined = firstNames.length === 1 && joinSentences(told.at(-1) ?? '', next, names);
+    if (joined) told.pop();
+    told.push(joined || next);
   }
   const unnamed = firstNames.filter((name) => !told.some((text) => mentions(text, name)));
   if (unnamed.length > 0) told.push(`This was logged for ${listOf(unnamed)} too.`);

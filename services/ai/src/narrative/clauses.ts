@@ -1,13 +1,10 @@
 import { firstClause, withSubject } from './opening';
 import { hasDoubtfulSubject, namesSomeoneElse, objectPronounIn } from './people';
-import { isFiniteVerb, isPastVerb, leadingVerb } from './verbs';
+import { isFiniteVerb, isHumanDeed, isOfTheThing } from './verbs';
 import { bare, wordsOf } from './words';
 
 const SUBORDINATE =
   /\b(?:when|if|after|before|because|although|though|while|once|as|since|until|said|says|asked|told|thinks?|thought)\b|["“(]/i;
-/** After a comma these describe the thing and not the child: "made a kite, took ages". */
-const OF_THE_THING =
-  /^(?:took (?:ages|forever|all|an?\b|\d|two|three)|went (?:well|badly|wrong|everywhere|down)|came out|turned|looked (?!at|up|for)|tasted|smelt|worked(?! out| on)|didn't work|sank|floated|fell|collapsed|broke|lasted|ended|cost|called|made (?:of|from|with|by)|led to|followed by|held|flew|was|is|has|melted|exploded|fizzed|burnt|snapped|set\b(?! up)|needs|works)/i;
 
 /** Mends a comma that stands between two clauses: "lost at Uno, said well played". */
 export function mendSplices(sentence: string, firstNames: string[]): string {
@@ -25,17 +22,11 @@ export function mendSplices(sentence: string, firstNames: string[]): string {
     if (hasOwnSubject && hasVerb(text) && !SUBORDINATE.test(previous)) {
       return `${text}. ${clause.charAt(0).toUpperCase()}${clause.slice(1)}`;
     }
-    const lead = leadingVerb(wordsOf(clause));
-    const continues =
-      lead &&
-      isAboutChild &&
-      index === others.length - 1 &&
-      !text.includes('. ') &&
-      !SUBORDINATE.test(previous);
-    const isDeed =
-      lead && (isPastVerb(lead.verb) || lead.verb.endsWith("n't")) && !OF_THE_THING.test(clause);
-    if (!continues || !isDeed || /^then\b/.test(clause)) return `${text}, ${clause}`;
-    return `${text}${/ (?:and|but) /.test(`${previous} ${clause}`) ? ', and' : ' and'} ${clause}`;
+    const isLast = index === others.length - 1 && !text.includes('. ');
+    const continues = isAboutChild && isLast && !SUBORDINATE.test(previous) && isHumanDeed(clause);
+    if (!continues || /^then\b/.test(clause)) return `${text}, ${clause}`;
+    const isPlain = !/ (?:and|but|-) |:/.test(`${previous} ${clause}`) && hasVerb(previous);
+    return `${text}${isPlain ? ' and' : ', and'} ${clause}`;
   }, head);
 }
 
@@ -43,7 +34,14 @@ export function mendSplices(sentence: string, firstNames: string[]): string {
 export function carrySubject(sentence: string, earlier: string[], firstNames: string[]): string {
   const previous = earlier.at(-1) ?? '';
   const clause = firstClause(sentence);
-  if (OF_THE_THING.test(sentence) || objectPronounIn(clause) || hasDoubtfulSubject(clause)) {
+  // After the child's own doings, "helped with the last one" is the parent's.
+  const isParentsPart = /^(?:helped|explained|showed|reminded)\b/i.test(clause);
+  if (
+    isParentsPart ||
+    isOfTheThing(sentence) ||
+    objectPronounIn(clause) ||
+    hasDoubtfulSubject(clause)
+  ) {
     return sentence;
   }
   const [only] = firstNames;
@@ -70,4 +68,14 @@ export function carrySubject(sentence: string, earlier: string[], firstNames: st
     ? 'She'
     : /\b(?:he|his|him|himself)\b/i.test(said) && 'He';
   return withSubject(sentence, pronoun ?? ((isClear && own) || only), false) ?? sentence;
+}
+
+/** Two short sentences that open with the same name read better as one. Null if these would not. */
+export function joinSentences(first: string, second: string, name: string): string | null {
+  const isSimple = (text: string): boolean =>
+    text.startsWith(`${name} `) &&
+    !/ (?:and|but|so|because) |[,:;"“]|[.!?] /.test(text.replace(/["“][^"”]*["”]\.$/, ''));
+  if (!isSimple(first) || !isSimple(second) || !first.endsWith('.') || SUBORDINATE.test(first))
+    return null;
+  return `${first.slice(0, -1)} and${second.slice(name.length)}`;
 }

@@ -37,18 +37,8 @@ const NATIONAL_STAGES: Record<Subject, KeyStage[]> = {
   re: [],
 };
 
-const EARLY_YEARS_AREAS: Partial<Record<Subject, string>> = {
-  english: 'language and literacy',
-  maths: 'mathematics',
-  science: 'understanding the world',
-  geography: 'understanding the world',
-  history: 'understanding the world',
-  re: 'understanding the world',
-  art_design: 'expressive arts and design',
-  music: 'expressive arts and design',
-  pe: 'physical development',
-  pshe: 'personal, social and emotional development',
-};
+/** These have no counterpart in the early years framework. */
+const AFTER_EARLY_YEARS: Subject[] = ['computing', 'languages', 'citizenship'];
 
 const LAST_AGES: [KeyStage, number][] = [
   ['eyfs', 4],
@@ -58,21 +48,24 @@ const LAST_AGES: [KeyStage, number][] = [
   ['ks4', 16],
 ];
 
-export type Placement =
-  { kind: 'keyStage'; stage: string } | { kind: 'earlyYears'; area: string } | { kind: 'subject' };
+/** Two ways to say where a topic sits: "Key Stage 2 maths" and "maths at Key Stage 2". */
+export type Placement = [stageFirst: string, subjectFirst: string];
 
 /**
  * A stage is named only where every child is of that age and the topic belongs there. Naming
  * another stage would suggest that a child is ahead or behind.
  */
 export function placeTopic({ subject, stages }: Topic, ages: number[]): Placement {
+  const name = SUBJECT_WORDS[subject];
   const [stage, ...others] = new Set(
     ages.map((age) => LAST_AGES.find(([, last]) => age <= last)?.[0]),
   );
-  if (!stage || others.length > 0 || !stages.includes(stage)) return { kind: 'subject' };
-  const area = EARLY_YEARS_AREAS[subject];
-  if (stage === 'eyfs' && area) return { kind: 'earlyYears', area };
+  if (!stage || others.length > 0 || !stages.includes(stage)) return [name, name];
+  if (stage === 'eyfs' && !AFTER_EARLY_YEARS.includes(subject)) {
+    return [`early years ${name}`, `${name} in the early years`];
+  }
+  const keyStage = `Key Stage ${stage.slice(2)}`;
   return NATIONAL_STAGES[subject].includes(stage)
-    ? { kind: 'keyStage', stage: `Key Stage ${stage.slice(2)}` }
-    : { kind: 'subject' };
+    ? [`${keyStage} ${name}`, `${name} at ${keyStage}`]
+    : [name, name];
 }

@@ -13,7 +13,7 @@ const VERBS_BY_NOUN: [nouns: Set<string>, verbs: string[], needsArticle: boolean
   ],
   [wordSet('trip walk tour visit hike ride outing hunt ramble'), ['went on'], true],
   [
-    wordSet('worksheet sheet puzzle jigsaw project poster essay booklet lapbook'),
+    wordSet('worksheet sheet puzzle jigsaw workbook paper project poster essay booklet lapbook'),
     ['worked on'],
     true,
   ],
@@ -22,7 +22,8 @@ const VERBS_BY_NOUN: [nouns: Set<string>, verbs: string[], needsArticle: boolean
   [wordSet('podcast audiobook'), ['listened to'], true],
   [wordSet('lessons training'), ['had'], false],
   [wordSet('practice revision'), ['did', 'did some'], false],
-  [wordSet('worksheets sheets puzzles'), ['worked on'], false],
+  [wordSet('worksheets sheets puzzles page pages'), ['worked on'], false],
+  [wordSet('group co-op'), ['was at'], true],
   [
     wordSet('club choir orchestra beavers cubs scouts rainbows cadets parkrun'),
     ['went to', 'was at'],
@@ -139,7 +140,10 @@ export function sentenceFromFragment(
   const noun = head.at(-1) ?? '';
   const hasVerb = words.some((word, at) => at > 0 && (isFiniteVerb(word) || PRONOUNS.has(word)));
   const takesObject =
-    DETERMINERS.has(second) || ENDS_PHRASE.has(second) || QUESTION_WORDS.has(second);
+    DETERMINERS.has(second) ||
+    ENDS_PHRASE.has(second) ||
+    QUESTION_WORDS.has(second) ||
+    (/^\S+ [\p{Lu}\d]/u.test(clause) && !isProperName(`${first} ${second}`));
   if (DOING.has(first) && takesObject && !words.some((word) => AUXILIARIES.has(word))) {
     return `${names} ${variety.pick(['spent time', was, 'spent some time'])} ${phrase}`;
   }
@@ -151,14 +155,35 @@ export function sentenceFromFragment(
       clause,
     );
   if (duration) return `${names} ${duration[1] === 'of' ? 'had' : 'spent'} ${phrase}`;
-  if (head.length > 4 || head.slice(1).some((word) => DETERMINERS.has(word))) return null;
-  // "soft play 2 hours" needs words that only the parent can supply.
-  if (/^\d/.test(words[end] ?? '')) return null;
+  if (
+    /^(?:lots|loads|a bit|a lot) of \w+ing\b/i.test(clause) &&
+    DOING.has(words[words.indexOf('of') + 1]!)
+  ) {
+    return `${names} did ${phrase}`;
+  }
+  if (
+    /^(?:forest school|beach school|sunday school|soft play)\b/i.test(clause) &&
+    head.length === 2
+  ) {
+    if (!/^\d/.test(words[end] ?? ''))
+      return `${names} ${variety.pick(['went to', `${was} at`])} ${phrase}`;
+  }
+  const isLoose = head
+    .slice(1)
+    .some((word) => DETERMINERS.has(word) || (DOING.has(word) && word !== noun));
+  if (head.length > 4 || isLoose) return null;
+
+  const timed = /^([^,]+?),? (?:for )?(\d+ (?:minutes|hours?))\b(?! \w)(.*)$/.exec(phrase);
+  if (timed && (PURSUITS.has(noun) || DOING.has(noun) || /^(?:practice|revision)$/.test(noun))) {
+    return `${names} spent ${timed[2]} on ${timed[1]}${timed[3]}`;
+  }
+  const isNumbered = /^\d/.test(words[end] ?? '');
+  if (isNumbered && /^(?:minutes|hours?)$/.test(words[end + 1] ?? '')) return null;
 
   const [, verbs, needsArticle] = VERBS_BY_NOUN.find(([nouns]) => nouns.has(noun)) ?? [];
   if (verbs) {
     const verb = DETERMINERS.has(first) ? verbs[0]! : variety.pick(verbs);
-    return `${names} ${verb.replace(/^was/, was)} ${needsArticle ? withArticle(phrase, head) : phrase}`;
+    return `${names} ${verb.replace(/^was/, was)} ${needsArticle && !isNumbered ? withArticle(phrase, head) : phrase}`;
   }
   if (DOING.has(first) && phrase !== fragment.replace(/^./, (letter) => letter.toUpperCase())) {
     const isDeed = head.length === 1 || /s$/.test(noun);
@@ -166,10 +191,14 @@ export function sentenceFromFragment(
   }
   const isTopic =
     PURSUITS.has(noun) || DOING.has(noun) || (/[^su']s$/.test(noun) && head.length <= 3);
-  if (!isTopic || /^(?:lots|loads)$/.test(first) || isPastVerb(first)) return null;
+  if (!isTopic || /^(?:lots|loads|just|still|so|really)$/.test(first) || isPastVerb(first))
+    return null;
+  const wordings = [`${names} spent time on ${phrase}`, `${names} spent some time on ${phrase}`];
+  // Whatever follows a comma may need the child as its subject.
+  if (clause.length < fragment.length - 1)
+    return PURSUITS.has(noun) || DOING.has(noun) ? variety.pick(wordings) : null;
   return variety.pick([
-    `${names} spent time on ${phrase}`,
-    `${names} spent some time on ${phrase}`,
+    ...wordings,
     `${names}'s day included ${phrase}`,
     `Part of ${names}'s day was spent on ${phrase}`,
   ]);

@@ -1,5 +1,10 @@
+import { readFileSync } from 'node:fs';
+import { subjectSchema, type Subject } from '@homeed/shared/subjects';
+import { parse } from 'yaml';
+import { z } from 'zod';
+import { lazily } from '../lazily';
 import type { SortedTag } from '../sorting/types';
-import { topicsOf, type Topic } from '../topics/topicMap';
+import { topicsOf } from '../topics/topicMap';
 import { placeTopic, SUBJECT_WORDS, type Placement } from './curriculum';
 import type { Variety } from './variety';
 import { capitalise, listOf } from './words';
@@ -7,60 +12,55 @@ import { capitalise, listOf } from './words';
 /** Below this, a subject is offered as a possibility and no topic is named. */
 export const LIKELY_CONFIDENCE = 0.55;
 
-function generalTopic({ subject }: SortedTag): Topic {
-  return topicsOf(subject).find(({ id }) => id === 'general')!;
+const subjectSentences = lazily(() =>
+  z
+    .record(subjectSchema, z.array(z.string()))
+    .parse(parse(readFileSync(new URL('../../data/words/subjects.yaml', import.meta.url), 'utf8'))),
+);
+
+/** Sentences on a whole subject, for a note that does not show its topic. */
+function aboutSubject(subject: Subject): string[] {
+  const general = topicsOf(subject).find(({ id }) => id === 'general');
+  return [...(general?.involves ?? []), ...subjectSentences()[subject]];
 }
 
-function topicOf(tag: SortedTag): Topic | undefined {
-  if (tag.topicId === 'general' || !tag.why?.length || tag.confidence < LIKELY_CONFIDENCE) return;
-  return topicsOf(tag.subject).find(({ id }) => id === tag.topicId);
-}
-
-function topicWordings(topic: string, subject: string, place: Placement): string[] {
-  if (place.kind === 'earlyYears') {
-    return [
-      `This links to ${topic}, which in the early years comes under ${place.area}.`,
-      `At this age, work on ${topic} falls within ${place.area}.`,
-      `The link is with ${topic}, part of ${place.area} for under-fives.`,
-      `Before Key Stage 1, ${place.area} takes in ${topic}.`,
-    ];
-  }
-  const where = place.kind === 'keyStage' ? `${place.stage} ${subject}` : subject;
-  const at = place.kind === 'keyStage' ? `${subject} at ${place.stage}` : subject;
+function topicWordings(topic: string, [where, at]: Placement): string[] {
   return [
     `This links to ${topic} in ${where}.`,
     `In ${where}, this comes under ${topic}.`,
     `It relates to ${topic}, within ${at}.`,
     `The link is with ${topic}, part of ${where}.`,
     `Within ${at}, the nearest topic is ${topic}.`,
-    `This ties in with work on ${topic} in ${at}.`,
-    `${capitalise(at)} takes in ${topic}, which is where this fits.`,
+    `This ties in with ${topic} in ${where}.`,
+    `${capitalise(at)} includes ${topic}, which is where this fits.`,
     `That connects with ${topic}, an area of ${where}.`,
-    `For ${at}, it belongs with ${topic}.`,
+    `It fits with ${topic}, a topic in ${at}.`,
     `It touches on ${topic}, which ${where} covers.`,
-    `As ${where}, this falls under ${topic}.`,
+    `This falls under ${topic} in ${where}.`,
     `The related topic in ${at} is ${topic}.`,
   ];
 }
 
-function subjectWordings(subject: string, place: Placement): string[] {
-  if (place.kind === 'earlyYears') {
-    return [
-      `In the early years, this comes under ${place.area}.`,
-      `At this age it falls within ${place.area}.`,
-      `The early years link is with ${place.area}.`,
-    ];
-  }
-  const where = place.kind === 'keyStage' ? `${place.stage} ${subject}` : subject;
-  const at = place.kind === 'keyStage' ? `${subject} at ${place.stage}` : subject;
-  return [
-    `This links to ${at}.`,
-    `It comes under ${where}.`,
-    `The subject it relates to is ${at}.`,
-    `This ties in with ${where}.`,
-    `It is recorded under ${at}.`,
-    `That falls within ${where}.`,
-  ];
+/** With no topic there is no telling its level, so no stage is named. */
+function subjectWordings(subject: string, isLikely: boolean): string[] {
+  return isLikely
+    ? [
+        `This links to ${subject}.`,
+        `It comes under ${subject}.`,
+        `It relates to ${subject}.`,
+        `The link is with ${subject}.`,
+        `This connects with ${subject}.`,
+        `It belongs with ${subject}.`,
+        `This ties in with ${subject}.`,
+        `It is recorded under ${subject}.`,
+        `That falls within ${subject}.`,
+      ]
+    : [
+        `This may link to ${subject}.`,
+        `It seems closest to ${subject}.`,
+        `It could come under ${subject}.`,
+        `One possible link is ${subject}.`,
+      ];
 }
 
 export interface LinkSentences {
@@ -85,24 +85,18 @@ export function linkSentences(
   ages: number[],
   variety: Variety,
 ): LinkSentences {
-  const subject = SUBJECT_WORDS[top.subject];
-  const topic = topicOf(top);
-  const general = generalTopic(top);
-  const place = placeTopic(topic ?? general, ages);
-  const unsure = [
-    `This may link to ${subject}.`,
-    `The closest subject seems to be ${subject}.`,
-    `It could come under ${subject}.`,
-    `There is a possible link with ${subject}.`,
-  ];
-  const sure = topic ? topicWordings(topic.name, subject, place) : subjectWordings(subject, place);
+  const isLikely = top.confidence >= LIKELY_CONFIDENCE;
+  const topic = topicsOf(top.subject).find(({ id }) => isLikely && id === top.topicId);
+  const wordings = topic
+    ? topicWordings(topic.name, placeTopic(topic, ages))
+    : subjectWordings(SUBJECT_WORDS[top.subject], isLikely);
 
   const also = listOf(others.map((tag) => SUBJECT_WORDS[tag.subject]));
   const fitting = variety
-    .rotate(topic?.involves ?? [])
+    .shuffle(topic?.involves ?? [])
     .sort((a, b) => sharedWords(b, account) - sharedWords(a, account));
   return {
-    placing: variety.pick(top.confidence < LIKELY_CONFIDENCE ? unsure : sure),
+    placing: variety.pick(wordings),
     otherSubjects:
       also &&
       variety.pick([
@@ -110,6 +104,6 @@ export function linkSentences(
         `There is a link with ${also} too.`,
         `It relates to ${also} as well.`,
       ]),
-    background: [...fitting, ...variety.rotate(general.involves)],
+    background: [...fitting, ...variety.shuffle(aboutSubject(top.subject))],
   };
 }

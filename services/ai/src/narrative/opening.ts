@@ -1,20 +1,23 @@
-import { lowerOpening, sentenceFromFragment } from './fragments';
+import { isQuestion, lowerOpening, sentenceFromFragment } from './fragments';
 import {
   hasDoubtfulSubject,
+  mentionsPerson,
   namesSomeoneElse,
   objectPronounIn,
   POINTS_TO_ONE_CHILD,
 } from './people';
 import { mentions } from './tidy';
 import type { Variety } from './variety';
-import { isFiniteVerb, isPastVerb, leadingVerb } from './verbs';
-import { anyOf, bare, listOf, wordsOf } from './words';
+import { isFiniteVerb, isHumanDeed, leadingVerb } from './verbs';
+import { anyOf, bare, capitalise, listOf, wordsOf } from './words';
 
 const WHEN = new RegExp(
   String.raw`^(?:${anyOf('today yesterday tonight afterwards then later')}|(?:this|last|all|on) ${anyOf('morning afternoon evening week weekend night day \\w+day')}|(?:after|before|at|over|during) ${anyOf('breakfast lunch tea dinner bed bedtime bathtime')})[,:]? +`,
   'i',
 );
 const PERSON = /^(?:i|we|he|she|they|it|there|our|my)(?:'\w+)?$/;
+const DONE_TOGETHER =
+  /^(?:read|watched|did|baked|cooked|sang|played|listened|looked|talked|wrote)\b.*\btogether$|\bour own\b/i;
 const PLURAL_OF: Record<string, string> = { is: 'are', was: 'were', has: 'have', does: 'do' };
 
 export function firstClause(sentence: string): string {
@@ -31,7 +34,7 @@ export function withSubject(clause: string, subject: string, isPlural: boolean):
     if (!plural) return null;
     words[lead.index] = plural + (lead.verb.endsWith("n't") ? "n't" : '');
   }
-  // "Drew Barrymore" and "Frozen Planet" aside, a capital on the first word is only the keyboard's.
+
   return [subject, words[0]!.toLowerCase(), ...words.slice(1)].join(' ');
 }
 
@@ -45,14 +48,17 @@ function namePronoun(sentence: string, names: string, isPlural: boolean): string
   const found = pronoun.exec(sentence);
   if (!found) return null;
   const before = sentence.slice(0, found.index);
-  if (namesSomeoneElse(before) || /["“]|\b(?:said|asked|says)\b/.test(before)) return null;
+  const isObject = objectPronounIn(sentence)?.index === found.index;
+  if ((!isObject && namesSomeoneElse(before)) || /["“]|\b(?:said|says)\b/.test(before)) return null;
   if (isPlural && /\w{2}s\b/.test(before)) return null;
 
   const word = found[0].toLowerCase();
   const next = bare(wordsOf(sentence.slice(found.index))[1]);
   if (word === 'his' || word === 'her') {
-    if (objectPronounIn(sentence)?.index === found.index) return replaceAt(sentence, found, names);
-    return next && next !== 'own' ? replaceAt(sentence, found, `${names}'s`) : null;
+    if (isObject) return replaceAt(sentence, found, names);
+    // After another subject, what is "hers" may be that person's.
+    const isChilds = !before || /^(?:I|we)\b/i.test(before);
+    return isChilds && next && next !== 'own' ? replaceAt(sentence, found, `${names}'s`) : null;
   }
   // "She's" may be "is" or "has", and "Ada's" is both.
   return replaceAt(sentence, found, names + (/'\w/.exec(word)?.[0] ?? ''));
@@ -68,7 +74,8 @@ function nameInWe(sentence: string, firstNames: string[]): string | null {
   if (!found) return null;
   const [opening, contraction, all] = found;
   const rest = sentence.slice(opening.length);
-  if (contraction === "'d") return null;
+  // "We Will Rock You" is a title.
+  if (contraction === "'d" || /^\p{Lu}/u.test(rest)) return null;
   const verb = { "'re": 'are ', "'ve": 'have ' }[contraction ?? ''] ?? '';
   if (all === ' all') return `We all, ${listOf(firstNames)} included, ${verb}${rest}`;
   return `${listOf([...firstNames, 'I'])} ${verb}${all ? 'both ' : ''}${rest}`;
@@ -92,39 +99,57 @@ function weave(sentence: string, firstNames: string[], variety: Variety): string
   if (leadingVerb(wordsOf(sentence))) {
     if (isNamed(clause)) return withSubject(sentence, 'We', true) ?? sentence;
     const object = objectPronounIn(clause);
-    if (object) return withSubject(replaceAt(sentence, object, names), 'I', false);
-    if (hasDoubtfulSubject(clause)) return null;
-    // "Went to the castle and Ada drew it", or "went to the park and we fed the ducks".
-    if (isNamed(sentence)) return withSubject(sentence, 'We', true) ?? sentence;
-    return withSubject(sentence, names, isPlural);
+    if (object && (object[0] === 'them') === isPlural) {
+      return withSubject(replaceAt(sentence, object, names), 'I', false);
+    }
+    if (object || hasDoubtfulSubject(clause)) return null;
+    // In "took a flask up the hill and he painted", "he" marks a change of subject.
+    if (/^,? and s?he\b/.test(sentence.slice(clause.length)))
+      return namePronoun(sentence, names, isPlural);
+    // "Went to the castle and Ada drew it".
+    if (isNamed(sentence) && !isPlural) return withSubject(sentence, 'We', true) ?? sentence;
+    const isShared = !isPlural && DONE_TOGETHER.test(clause);
+    return withSubject(sentence, isShared ? `${names} and I` : names, isPlural || isShared);
   }
   if (isNamed(sentence)) return sentence;
 
   if (/^we\b/i.test(sentence)) {
     return namePronoun(sentence, names, isPlural) ?? nameInWe(sentence, firstNames);
   }
+  const afterHeading = (): string | null => weaveAfterHeading(sentence, firstNames, variety);
   if (isFullClause(clause) && !/^(?:why|how|what|where|who|which)\b/i.test(clause)) {
-    return namePronoun(sentence, names, isPlural);
+    return (
+      namePronoun(sentence, names, isPlural) ??
+      (/^\w+ \w+ so /.test(clause) ? afterHeading() : null)
+    );
   }
-  const fromFragment = sentenceFromFragment(sentence, names, isPlural, variety);
-  if (fromFragment) return fromFragment;
+  const asFragment = (): string | null => sentenceFromFragment(sentence, names, isPlural, variety);
+  return sentence[clause.length] === ':'
+    ? (afterHeading() ?? asFragment())
+    : (asFragment() ?? afterHeading());
+}
 
-  // "At the farm, fed the lambs", and "Rainy day so we made a den".
-  const [, setting = '', joint = '', rest = ''] =
-    /^(.+?)(,? (?:so|and|but|then) |[,:] | [-–—] )(.+)$/.exec(sentence) ?? [];
-  const isSetting = /^(?:at|in|on|after|during|before|while|with)\b/i.test(setting);
-  if (
-    !rest ||
-    !(isSetting || PERSON.test(bare(wordsOf(rest)[0])) || isPastVerb(bare(wordsOf(rest)[0])))
-  )
-    return null;
-  if (namesSomeoneElse(setting) && !isSetting) return null;
-  const woven =
-    isSetting || PERSON.test(bare(wordsOf(rest)[0])) ? weave(rest, firstNames, variety) : null;
-  return (
-    woven &&
-    `${setting}${joint === ', ' && !isSetting ? ': ' : joint}${lowerUnlessName(woven, firstNames)}`
-  );
+/** "At the farm, fed the lambs" and "Forest school, whittled a stick": the clause comes second. */
+function weaveAfterHeading(
+  sentence: string,
+  firstNames: string[],
+  variety: Variety,
+): string | null {
+  for (const { 0: joint, index } of sentence.matchAll(/,? (?:so|but|then) |[,:] | [-–—] /g)) {
+    const [heading, rest] = [sentence.slice(0, index), sentence.slice(index + joint.length)];
+    if (/["“(]/.test(heading)) return null;
+    const isSetting = /^(?:at|in|on|after|during|before|while|with)\b/i.test(heading);
+    const opensWithPronoun = /^(?:we|s?he)\b/i.test(rest);
+    if (!opensWithPronoun && !isHumanDeed(rest)) continue;
+    if (!isSetting && (mentionsPerson(heading) || (opensWithPronoun && namesSomeoneElse(heading))))
+      return null;
+
+    const woven = weave(rest, firstNames, variety);
+    if (woven && isQuestion(heading)) return `${heading}? ${capitalise(woven)}`;
+    const mark = /\w/.test(joint) || isSetting ? joint : ': ';
+    return woven && heading + mark + lowerUnlessName(woven, firstNames);
+  }
+  return null;
 }
 
 function lowerUnlessName(text: string, firstNames: string[]): string {

@@ -2,7 +2,7 @@ import { isPastVerb } from './verbs';
 import { anyOf, bare, capitalise, countWords, wordsOf } from './words';
 
 const SENTENCE_END =
-  /(?<!\b(?:Mr|Mrs|Ms|Dr|St|Mt|vs?|No|e\.g|i\.e|p|\p{Lu})\.)(?<=[.!?…]["”']?) +(?=\S)|\s*\n\s*/u;
+  /(?<!\b(?:Mr|Mrs|Ms|Dr|St|Mt|vs?|No|e\.g|i\.e|p|\p{Lu})\.)(?:(?<=[.!?…]) +(?=\S)|(?<=[.!?]["”']) +(?=\p{Lu}))|\s*\n\s*/u;
 const LONGEST_SENTENCE = 36;
 const JOINT = new RegExp(
   String.raw`,? (?:and )?(?=${anyOf('then after_that afterwards later_on')} )|,? (?:and|so) (?=${anyOf('we he she they I')} )|,? (?=but ${anyOf('we he she they I')} )`,

@@ -1,11 +1,7 @@
-import { distance } from 'fastest-levenshtein';
 import { lazily } from '../lazily';
-import { allTopics } from '../topics/topicMap';
-import { isOrdinaryWord, readWordList } from './vocabulary';
-import { capitalise, escapePattern } from './words';
 
-/** Shorter words have too many real neighbours: batter, butter, bitter. */
-const SHORTEST_TO_GUESS = 9;
+import { readWordList } from './vocabulary';
+import { capitalise, escapePattern } from './words';
 
 interface Phrasebook {
   pattern: RegExp;
@@ -35,48 +31,16 @@ const properNames = lazily(() =>
   ),
 );
 
-/** Most misspellings keep a word's consonants and its ending: "contanents", "photosinthesis". */
-function skeleton(word: string): string {
-  const middle = word.slice(1, -2).replace(/[aeiouy]/g, '');
-  return word[0] + middle.replace(/(.)\1/g, '$1') + word.slice(-2);
-}
-
-const topicWords = lazily(() => {
-  const text = allTopics().flatMap(({ terms, weak, involves }) => [...terms, ...weak, ...involves]);
-  const words = new Set(
-    text
-      .join(' ')
-      .toLowerCase()
-      .match(/[a-z]{8,}/g),
-  );
-  for (const word of [...words]) words.add(word.endsWith('s') ? word.slice(0, -1) : `${word}s`);
-  return { words, bySkeleton: new Map([...words].map((word) => [skeleton(word), word])) };
-});
-
-function respell(word: string): string {
-  const { words, bySkeleton } = topicWords();
-  if (words.has(word) || isOrdinaryWord(word)) return word;
-  const match = bySkeleton.get(skeleton(word));
-  return match && distance(match, word) === 1 ? match : word;
-}
-
-/** Expands shorthand and mends misspellings where only one word can be meant. */
+/** From a list and never by likeness, which would turn "mediation" into "meditation". */
 export function mendSpelling(text: string): string {
   const { pattern, entries } = replacements();
-  return text
-    .replace(pattern, (typed: string, _, index: number) => {
-      const mended = entries.get(typed.toLowerCase()) ?? typed;
-      if (typed === typed.toLowerCase()) return mended;
-      // With capitals it may be a name or a date ("Beast Math", "55 BC"), unless it opens a sentence.
-      const opensSentence = /(?:^|[.!?]\s)$/.test(text.slice(Math.max(0, index - 2), index));
-      return opensSentence && typed === capitalise(typed.toLowerCase())
-        ? capitalise(mended)
-        : typed;
-    })
-    .replace(
-      new RegExp(String.raw`(?<![\p{L}-])[a-z]{${SHORTEST_TO_GUESS},}(?!\p{L})`, 'gu'),
-      respell,
-    );
+  return text.replace(pattern, (typed: string, _, index: number) => {
+    const mended = entries.get(typed.toLowerCase()) ?? typed;
+    if (typed === typed.toLowerCase()) return mended;
+    // With capitals it may be a name or a date ("Beast Math", "55 BC"), unless it opens a sentence.
+    const opensSentence = /(?:^|[.!?]\s)$/.test(text.slice(Math.max(0, index - 2), index));
+    return opensSentence && typed === capitalise(typed.toLowerCase()) ? capitalise(mended) : typed;
+  });
 }
 
 export function restoreCapitals(text: string): string {

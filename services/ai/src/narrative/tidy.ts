@@ -16,7 +16,7 @@ const FILLERS: [RegExp, string][] = [
     /,?(?<![\p{L}'-])(?:[Uu]m+|[Uu]h+m?|[Ee]rm+|[Ee]r(?! (?:and|verb|end|sound|word|ist)))(?![\p{L}'-])(?:,|\.{2,}|…)?/gu,
     '',
   ],
-  [/, (?:you know|like|I mean),|(?<!\b(?:do|did|if|as)) you know(?=,| and\b| the\b|$)/gi, ''],
+  [/, (?:you know|like|I mean),|(?<!\b(?:do|did|if|as)) you know\b,?/gi, ''],
   [/\b(?:lol|lmao|omg|tbh|haha\w*|yeah yeah)\b|(?<=\s)[:;]-?[)(D](?=\s|$)/gi, ''],
   [/(?<=[.!] )x+\s*$|\sxx+\s*$/i, ''],
   [/\b(the|and|a|to|we|he|she|they|so|it|I|of|with)(?:,? +\1\b(?!'))+/gi, '$1'],
@@ -44,6 +44,8 @@ const SHORTHAND: [RegExp, string][] = [
   [/(?<= )mins\b/g, 'minutes'],
   [/(\d) ?secs\b/gi, '$1 seconds'],
   [/\bch\.? ?(?=\d)/g, 'chapter '],
+  [/\bep\.? ?(?=\d)/g, 'episode '],
+  [/\bp ?(?=\d+ ?[-–] ?\d)/g, 'pages '],
   [/\bpg\.? ?(?=\d)/g, 'page '],
 ];
 
@@ -55,20 +57,28 @@ const OPENING_NOISE = new RegExp(
 const applyAll = (text: string, rules: [RegExp, string][]): string =>
   rules.reduce((result, [pattern, replacement]) => result.replace(pattern, replacement), text);
 
+const ONES_OWN_CHILD =
+  /\b(?:my|our) (?:son|daughter|little (?:one|boy|girl)|\d{1,2} ?(?:yo|year old))\b/gi;
+
 /** DS and DD are a son and a daughter; DS7 is seven, and DD2 may be the second. */
 function expandChildShorthand(text: string, children: Learner[]): string {
   const shorthand =
     /(?<![\p{L}\d]|[Nn]intendo |\b(?:his|her|the|a) )(?:[Mm]y |[Oo]ur )?(DS|DD|DC|LO|[Dd]s|[Dd]d)(\d{1,2})?(?![\p{L}\d/])/gu;
   const people = new Set([...text.matchAll(shorthand)].map(([typed]) => typed.toUpperCase()));
   const unnamed = children.filter(({ firstName }) => !mentions(text, firstName));
+  const names = listOf(children.map(({ firstName }) => firstName));
+  const relatives = text.match(ONES_OWN_CHILD) ?? [];
+  const isOnlyChildMeant = children.length === 1 && unnamed.length === 1 && relatives.length === 1;
   return text
+    .replace(ONES_OWN_CHILD, (typed) => (isOnlyChildMeant && people.size === 0 ? names : typed))
+    .replace(/\bD[SD]\d* and D[SD]\d*\b/, (both) =>
+      unnamed.length === 2 && children.length === 2 ? names : both,
+    )
     .replace(shorthand, (_, letters: string, number?: string) => {
       const code = letters.toUpperCase();
       const ofThatAge = unnamed.filter(({ age }) => age === Number(number));
       if (ofThatAge.length === 1) return ofThatAge[0]!.firstName;
-      if (code === 'DC' && !number && children.length > 1) {
-        return listOf(children.map(({ firstName }) => firstName));
-      }
+      if (code === 'DC' && !number && children.length > 1) return names;
       const [only] = unnamed;
       const mayBeAge = Number(number) > 3 && Math.abs(Number(number) - (only?.age ?? 0)) > 1;
       if (only && children.length === 1 && people.size === 1 && !mayBeAge) return only.firstName;

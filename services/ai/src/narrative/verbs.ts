@@ -1,4 +1,4 @@
-import { bare, wordSet } from './words';
+import { bare, wordSet, wordsOf } from './words';
 
 const IRREGULAR_PAST = wordSet(`ate became began bent bit blew bought broke brought built burnt came
   caught chose cut dealt did drank drew drove dug fed fell felt flew forgot fought found froze gave
@@ -24,7 +24,7 @@ const ADVERBS = wordSet(`just then also now still almost nearly never only even 
 const NOT_THE_CHILD = wordSet(`rained snowed poured_down cancelled postponed happened occurred based
   called_off supposed tired bored excited fascinated obsessed interested scared frightened confused
   frustrated pleased chuffed amazed thrilled delighted exhausted inspired hooked worried annoyed
-  impressed surprised shocked embarrassed overwhelmed gutted determined fed_up turned_out`);
+  impressed surprised shocked embarrassed overwhelmed gutted determined fed_up turned_out knackered shattered horrified lay_ups`);
 
 /** Past forms that describe the next word: "mixed numbers" is a topic and not a deed. */
 const DESCRIPTIONS = wordSet(`mixed_numbers mixed_number mixed_fractions mixed_media mixed_martial
@@ -35,6 +35,35 @@ const DESCRIPTIONS = wordSet(`mixed_numbers mixed_number mixed_fractions mixed_m
   closed_questions limited_palette repeated_addition directed_numbers timed_essay timed_test
   advanced_level united_nations controlled_assessment required_practical specialised_cells
   extended_writing shared_reading dotted_rhythms dotted_notes woodland_walk bit_of shot_put`);
+
+/** Verbs that only a person does, so that after a heading their subject is the child. */
+const HUMAN_VERBS =
+  wordSet(`added answered asked baked bought built calculated caught checked chopped
+  chose climbed collected coloured compared completed copied counted cried decided described designed
+  did discussed drew dug enjoyed estimated explained fed figured finished forgot found gave got guessed
+  hated helped identified invented joined knew labelled laughed learned learnt liked listened loved
+  made managed matched measured met mixed named needed noticed painted picked planned planted played
+  plotted practised ran read realised recognised refused remembered researched rode said sang saw
+  scored sewed sketched solved sorted spelt spotted struggled swam talked tested thought told tried
+  typed understood used wanted watched weighed whittled won wrote knows understands loves struggles
+  wants keeps remembers didn't couldn't wouldn't can't`);
+
+/** After a comma these describe the thing and not the child: "made a kite, took ages". */
+const OF_THE_THING =
+  /^(?:took (?:ages|forever|all|an?\b|\d|two|three)|went (?:well|badly|wrong|everywhere|down)|came out|turned|looked (?!at|up|for)|tasted|smelt|worked(?! out| on)|(?:did|would|could)n't (?:work|rise|set|float|fly|light|run|start|stick|fit|grow|last|take|go)|sank|floated|fell|collapsed|broke|lasted|ended|cost|called|made (?:of|from|with|by|us|me)|got (?:dark|wet|cold|cancelled|rained)|led to|followed by|held|flew|was|is|has|melted|exploded|fizzed|burnt|snapped|set(?! up)|needs|works)\b/i;
+
+export function isOfTheThing(clause: string): boolean {
+  const words = wordsOf(clause);
+  return OF_THE_THING.test(words.slice(leadingVerb(words)?.index).join(' '));
+}
+
+export function isHumanDeed(clause: string): boolean {
+  const verb = leadingVerb(wordsOf(clause))?.verb ?? '';
+  return (
+    (HUMAN_VERBS.has(verb) || /^worked (?:out|on)|^looked (?:at|up|for)/i.test(clause)) &&
+    !isOfTheThing(clause)
+  );
+}
 
 export function isPastVerb(word: string): boolean {
   return (
@@ -56,6 +85,22 @@ export interface LeadingVerb {
 }
 
 const SUBJECT_WORDS = wordSet('i we he she they you it this that there');
+const FEELINGS =
+  /^(?:very|really|so|a|like|how|the|for|sad|proud|sick|left|\w+ed|nervous|anxious|angry)$/;
+const DESCRIBES_CHILD =
+  /^(?:\w+ing|\w+ed|\w+ly|still|now|very|so|not|able|on|in|into|up|at|keen|mad|much|upset|sure|good|great)$/;
+
+/** "is getting quicker" is about the child; "is a mushroom a plant" is a question. */
+function continuesAboutChild(auxiliary: string, nextWord: string): boolean {
+  const next = bare(nextWord);
+  if (/^(?:raining|snowing|pouring|i|we|he|she|they|you)$/.test(next)) return false;
+  if (/^(?:did|had|has)$/.test(auxiliary)) return true;
+  if (SUBJECT_WORDS.has(next)) return false;
+  if (/^(?:is|was)$/.test(auxiliary)) return DESCRIBES_CHILD.test(next);
+  if (/^(?:can|could|would)$/.test(auxiliary))
+    return !/^(?:an?|the|\p{Lu}.*|.*[^s]s)$/u.test(nextWord);
+  return /^(?:is|was|has|had|does|did|ca|could|wo|would)n't$|^cannot$/.test(auxiliary);
+}
 
 /** The verb that opens a clause whose subject was left out, as in "finally tied her laces". */
 export function leadingVerb(words: string[]): LeadingVerb | null {
@@ -68,20 +113,8 @@ export function leadingVerb(words: string[]): LeadingVerb | null {
   // A passive ("stung by a wasp"), or a name ("Ted built a den", "Drew made a cake").
   if (next === 'by' && !/^(?:him|her|them)sel/.test(bare(words[index + 2]))) return null;
   if (!AUXILIARIES.has(verb) && /^\p{Lu}/u.test(typed) && AUXILIARIES.has(next)) return null;
-  if (AUXILIARIES.has(verb)) {
-    const isQuestion = SUBJECT_WORDS.has(next) && !/^(?:did|had)$/.test(verb);
-    const isQuestionOfOthers =
-      /^(?:is|are|do|does|can|could|will|would|should)$/.test(verb) &&
-      (/^(?:a|an|the|all)$/.test(next) ||
-        /^\p{Lu}/u.test(words[index + 1] ?? '') ||
-        /[^s]s$/.test(next));
-    const isPluralOrOrder = /^(?:are|were|have|do|aren't|weren't|haven't|don't|must|should)$/.test(
-      verb,
-    );
-    if (isQuestion || isQuestionOfOthers || isPluralOrOrder) return null;
-    if (/^(?:raining|snowing|pouring)$/.test(next) || /^(?:i|we|he|she|they|you)$/.test(next))
-      return null;
-  }
+  if (AUXILIARIES.has(verb) && !continuesAboutChild(verb, words[index + 1] ?? '')) return null;
+  if (verb === 'felt' && !FEELINGS.test(next)) return null;
   const isSingular = PRESENT.has(verb) || /^(?:is|was|has|does)(?:n't)?$/.test(verb);
   return { verb, index, isSingular };
 }

@@ -118,6 +118,7 @@ function findMentions(text: string, names: KnownNames): Mention[] {
     // Joining words finds "O Brien", "van der Berg" and "O-K-A-F-O-R".
     let joined = '';
     for (let end = index; end === index || joins(words[end - 1], words[end]); end++) {
+      if (end > index && /^['’]s$/i.test(text.slice(words[end - 1]!.end, words[end]!.end))) break;
       joined += words[end]!.folded;
       if (joined.length > longest) break;
       const surname = spellings.get(joined);

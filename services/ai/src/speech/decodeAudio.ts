@@ -29,7 +29,10 @@ async function runFfmpeg(program: string, file: string): Promise<Buffer | null> 
     return stdout;
   } catch (error) {
     if ((error as ExecFileException).code === 'ENOENT') return null;
-    throw new AiFailure('bad_media', 'The recording is damaged, or is in a format that cannot be read.');
+    throw new AiFailure(
+      'bad_media',
+      'The recording is damaged, or is in a format that cannot be read.',
+    );
   }
 }
 

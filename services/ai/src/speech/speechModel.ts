@@ -1,4 +1,5 @@
 import { readFile } from 'node:fs/promises';
+import { availableParallelism } from 'node:os';
 import tokenizer from 'llama-tokenizer-js';
 import { env, InferenceSession, Tensor } from 'onnxruntime-web';
 import { SAMPLE_RATE } from './decodeAudio';
@@ -22,7 +23,11 @@ async function openSession(name: string): Promise<InferenceSession> {
   // The package's own loader fetches from a CDN, so only its weights are used.
   const entry = import.meta.resolve('@moonshine-ai/moonshine-js');
   const weights = await readFile(new URL(`model/tiny/quantized/${name}.onnx`, entry));
-  return InferenceSession.create(weights, { logSeverityLevel: 3 });
+  // With this setting the weights are unpacked once at loading, and not again for every token.
+  return InferenceSession.create(weights, {
+    logSeverityLevel: 3,
+    extra: { session: { disable_quant_qdq: '1' } },
+  });
 }
 
 function likeliest(logits: Float32Array): { token: number; logProbability: number } {
@@ -37,8 +42,8 @@ function likeliest(logits: Float32Array): { token: number; logProbability: numbe
 }
 
 export async function loadSpeechModel(): Promise<SpeechModel> {
-  // One core transcribes, and leaves the others to the server.
-  env.wasm.numThreads = 1;
+  // Half of a small machine is left to the server.
+  env.wasm.numThreads = availableParallelism() >= 4 ? 2 : 1;
   const encoder = await openSession('encoder_model');
   const decoder = await openSession('decoder_model_merged');
   const cacheNames = decoder.inputNames.filter((name) => name.startsWith('past_key_values.'));
