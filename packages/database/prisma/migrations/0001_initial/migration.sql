@@ -155,6 +155,17 @@ CREATE TABLE "Invite" (
 );
 
 -- CreateTable
+CREATE TABLE "CrashReport" (
+    "id" UUID NOT NULL,
+    "day" TEXT NOT NULL,
+    "appVersion" TEXT NOT NULL,
+    "deviceModel" TEXT NOT NULL,
+    "frames" JSONB NOT NULL,
+
+    CONSTRAINT "CrashReport_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
 CREATE TABLE "Lesson" (
     "id" UUID NOT NULL,
     "familyId" UUID NOT NULL,
@@ -399,6 +410,9 @@ CREATE UNIQUE INDEX "Invite_code_key" ON "Invite"("code");
 
 -- CreateIndex
 CREATE INDEX "Invite_familyId_idx" ON "Invite"("familyId");
+
+-- CreateIndex
+CREATE INDEX "CrashReport_day_idx" ON "CrashReport"("day");
 
 -- CreateIndex
 CREATE INDEX "Lesson_familyId_version_idx" ON "Lesson"("familyId", "version");
