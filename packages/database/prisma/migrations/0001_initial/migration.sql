@@ -95,9 +95,28 @@ CREATE TABLE "Book" (
     "stars" INTEGER,
     "comment" TEXT,
     "coverKey" UUID,
+    "momentId" UUID,
     "addedAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "Book_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "CatalogueEdition" (
+    "isbn" TEXT NOT NULL,
+    "title" TEXT NOT NULL,
+    "author" TEXT,
+    "authorIds" INTEGER[],
+
+    CONSTRAINT "CatalogueEdition_pkey" PRIMARY KEY ("isbn")
+);
+
+-- CreateTable
+CREATE TABLE "CatalogueAuthor" (
+    "id" INTEGER NOT NULL,
+    "name" TEXT NOT NULL,
+
+    CONSTRAINT "CatalogueAuthor_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -392,6 +411,9 @@ CREATE INDEX "EmailToken_userId_idx" ON "EmailToken"("userId");
 
 -- CreateIndex
 CREATE INDEX "Book_familyId_version_idx" ON "Book"("familyId", "version");
+
+-- CreateIndex
+CREATE INDEX "Book_familyId_isbn_idx" ON "Book"("familyId", "isbn");
 
 -- CreateIndex
 CREATE INDEX "Group_lat_lng_idx" ON "Group"("lat", "lng");
