@@ -1,12 +1,32 @@
-import { createNavigationContainerRef, NavigationContainer } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
+import {
+  createNavigationContainerRef,
+  createNavigatorFactory,
+  NavigationContainer,
+  StackRouter,
+  useNavigationBuilder,
+} from '@react-navigation/native';
 import { act, render } from '@testing-library/react-native';
+import { View } from 'react-native';
 import { hideToast } from '@/components/common/toast';
 import { useOpenQuestion } from '@/components/common/dialogs';
 import { Providers } from '@/Providers';
 import { SessionProvider } from '@/session/SessionProvider';
 
-const Stack = createStackNavigator();
+/** The app's stack without its transitions, whose timers would run on outside a test's steps. */
+function StillStack(props: any) {
+  const { state, descriptors, NavigationContent } = useNavigationBuilder(StackRouter, props);
+  return (
+    <NavigationContent>
+      {state.routes.map(({ key }, index) => (
+        <View key={key} aria-hidden={index !== state.index}>
+          {descriptors[key].render()}
+        </View>
+      ))}
+    </NavigationContent>
+  );
+}
+
+const Stack = createNavigatorFactory(StillStack)();
 const Nothing = () => null;
 
 interface Options {
@@ -29,7 +49,7 @@ export async function renderScreen(component: any, { session, params, routes = [
     ? routes.map((name) => [name, Nothing])
     : Object.entries(routes);
   const stack = (
-    <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+    <Stack.Navigator>
       <Stack.Screen name="Start" component={Nothing} />
       <Stack.Screen name="Subject" component={component} />
       {others.map(([name, other]: any) => (
