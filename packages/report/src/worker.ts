@@ -1,0 +1,4 @@
+import workerpool from 'workerpool';
+import { createTypesetter } from './typesetter';
+
+workerpool.worker({ typeset: createTypesetter() });
