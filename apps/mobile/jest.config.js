@@ -1,4 +1,5 @@
 const ES_MODULES = [
+  '@exodus',
   'react-native',
   '@react-native',
   'expo',
