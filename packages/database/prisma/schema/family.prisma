@@ -15,3 +15,15 @@ model Invite {
 
   @@index([familyId])
 }
+
+/// Tied to no account or network address.
+model CrashReport {
+  id          String @id @default(uuid()) @db.Uuid
+  /// The day alone, since a time could be matched with a family's requests.
+  day         String
+  appVersion  String
+  deviceModel String
+  frames      Json
+
+  @@index([day])
+}
