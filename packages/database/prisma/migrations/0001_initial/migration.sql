@@ -145,20 +145,60 @@ CREATE TABLE "Group" (
 -- CreateTable
 CREATE TABLE "ChatThread" (
     "id" UUID NOT NULL,
-    "memberIds" UUID[],
+    "groupId" UUID,
+    "pairKey" TEXT,
+    "lastSeq" INTEGER NOT NULL DEFAULT 0,
 
     CONSTRAINT "ChatThread_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "ThreadMember" (
+    "threadId" UUID NOT NULL,
+    "userId" UUID NOT NULL,
+
+    CONSTRAINT "ThreadMember_pkey" PRIMARY KEY ("threadId","userId")
 );
 
 -- CreateTable
 CREATE TABLE "Message" (
     "id" UUID NOT NULL,
     "threadId" UUID NOT NULL,
+    "seq" INTEGER NOT NULL,
     "senderId" UUID NOT NULL,
     "body" TEXT NOT NULL,
     "sentAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
 
     CONSTRAINT "Message_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "Block" (
+    "blockerId" UUID NOT NULL,
+    "blockedId" UUID NOT NULL,
+
+    CONSTRAINT "Block_pkey" PRIMARY KEY ("blockerId","blockedId")
+);
+
+-- CreateTable
+CREATE TABLE "Complaint" (
+    "id" UUID NOT NULL,
+    "reporterId" UUID NOT NULL,
+    "reportedId" UUID NOT NULL,
+    "reason" TEXT NOT NULL,
+    "quote" TEXT,
+    "createdAt" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
+
+    CONSTRAINT "Complaint_pkey" PRIMARY KEY ("id")
+);
+
+-- CreateTable
+CREATE TABLE "SocketAttachment" (
+    "id" BIGSERIAL NOT NULL,
+    "created_at" TIMESTAMPTZ(3) NOT NULL DEFAULT CURRENT_TIMESTAMP,
+    "payload" BYTEA NOT NULL,
+
+    CONSTRAINT "SocketAttachment_pkey" PRIMARY KEY ("id")
 );
 
 -- CreateTable
@@ -422,10 +462,28 @@ CREATE INDEX "Group_lat_lng_idx" ON "Group"("lat", "lng");
 CREATE INDEX "Group_creatorUserId_idx" ON "Group"("creatorUserId");
 
 -- CreateIndex
-CREATE INDEX "Message_threadId_sentAt_idx" ON "Message"("threadId", "sentAt");
+CREATE UNIQUE INDEX "ChatThread_groupId_key" ON "ChatThread"("groupId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "ChatThread_pairKey_key" ON "ChatThread"("pairKey");
+
+-- CreateIndex
+CREATE INDEX "ThreadMember_userId_idx" ON "ThreadMember"("userId");
 
 -- CreateIndex
 CREATE INDEX "Message_senderId_idx" ON "Message"("senderId");
+
+-- CreateIndex
+CREATE UNIQUE INDEX "Message_threadId_seq_key" ON "Message"("threadId", "seq");
+
+-- CreateIndex
+CREATE INDEX "Block_blockedId_idx" ON "Block"("blockedId");
+
+-- CreateIndex
+CREATE INDEX "Complaint_reporterId_idx" ON "Complaint"("reporterId");
+
+-- CreateIndex
+CREATE INDEX "Complaint_reportedId_idx" ON "Complaint"("reportedId");
 
 -- CreateIndex
 CREATE UNIQUE INDEX "Invite_code_key" ON "Invite"("code");
@@ -500,10 +558,31 @@ ALTER TABLE "CommunityMember" ADD CONSTRAINT "CommunityMember_userId_fkey" FOREI
 ALTER TABLE "Group" ADD CONSTRAINT "Group_creatorUserId_fkey" FOREIGN KEY ("creatorUserId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
+ALTER TABLE "ChatThread" ADD CONSTRAINT "ChatThread_groupId_fkey" FOREIGN KEY ("groupId") REFERENCES "Group"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "ThreadMember" ADD CONSTRAINT "ThreadMember_threadId_fkey" FOREIGN KEY ("threadId") REFERENCES "ChatThread"("id") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "ThreadMember" ADD CONSTRAINT "ThreadMember_userId_fkey" FOREIGN KEY ("userId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
 ALTER TABLE "Message" ADD CONSTRAINT "Message_threadId_fkey" FOREIGN KEY ("threadId") REFERENCES "ChatThread"("id") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Message" ADD CONSTRAINT "Message_senderId_fkey" FOREIGN KEY ("senderId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Block" ADD CONSTRAINT "Block_blockerId_fkey" FOREIGN KEY ("blockerId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Block" ADD CONSTRAINT "Block_blockedId_fkey" FOREIGN KEY ("blockedId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Complaint" ADD CONSTRAINT "Complaint_reporterId_fkey" FOREIGN KEY ("reporterId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
+
+-- AddForeignKey
+ALTER TABLE "Complaint" ADD CONSTRAINT "Complaint_reportedId_fkey" FOREIGN KEY ("reportedId") REFERENCES "CommunityMember"("userId") ON DELETE CASCADE ON UPDATE CASCADE;
 
 -- AddForeignKey
 ALTER TABLE "Invite" ADD CONSTRAINT "Invite_familyId_fkey" FOREIGN KEY ("familyId") REFERENCES "Family"("id") ON DELETE CASCADE ON UPDATE CASCADE;
