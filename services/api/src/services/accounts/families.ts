@@ -5,6 +5,7 @@ import { AVATARS } from '@homeed/shared/avatars';
 import { STARTING_ADAPTIVE_SCORE } from '@homeed/shared/records/family';
 import type { z } from 'zod';
 import type { Context } from '../../context';
+import { describeError } from '../../log';
 import { conflict, type Refusal } from '../../refusal';
 import { confirmationMailJob } from './confirmation';
 import { hashPassword } from './passwords';
@@ -60,6 +61,9 @@ export async function startFamily(
     .catch((error: unknown) => {
       throw isUniqueViolation(error) ? emailTaken() : error;
     });
-  await ctx.jobs.add(confirmationMailJob, { userId: ownerUserId });
+  // The family exists now, so its owner must not be told otherwise. They can ask for another code.
+  await ctx.jobs
+    .add(confirmationMailJob, { userId: ownerUserId })
+    .catch((error: unknown) => ctx.log.error('A code was not queued', describeError(error)));
   return signedIn;
 }
