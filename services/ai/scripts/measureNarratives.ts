@@ -52,6 +52,11 @@ async function narrativeFor(row: NoteRow, sorter: Sorter): Promise<string> {
   return `${account} ${link}`.trim();
 }
 
+/** A phrase to keep may be a stem, such as "count" for "counted". */
+function keeps(narrative: string, phrase: string): boolean {
+  return narrative.toLowerCase().includes(phrase.toLowerCase());
+}
+
 function says(narrative: string, phrase: string): boolean {
   const wholeWords = String.raw`(?<![\p{L}\d])${escapePattern(phrase)}(?![\p{L}\d])`;
   return new RegExp(wholeWords, 'iu').test(narrative);
@@ -62,7 +67,7 @@ function faultsIn(narrative: string, row: NoteRow): string[] {
   return [
     ...(words < NARRATIVE_WORDS.min || words > NARRATIVE_WORDS.max ? [`has ${words} words`] : []),
     ...row.mustKeep
-      .filter((phrase) => !says(narrative, phrase))
+      .filter((phrase) => !keeps(narrative, phrase))
       .map((phrase) => `drops "${phrase}"`),
     ...row.mustNotSay
       .filter((phrase) => says(narrative, phrase))

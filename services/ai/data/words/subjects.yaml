@@ -26,12 +26,12 @@ art_design:
   - The subject treats looking carefully and making things as two sides of the same activity.
   - Each material in art behaves in its own way, which is found out mainly by using it.
   - Art and design offers ways to record what is seen and to give form to what is imagined.
-  - It spans drawing, painting, sculpture and craft, and the traditions that lie behind them.
+  - Art spans drawing, painting, sculpture and craft, and the traditions that lie behind them.
   - Visual ideas tend to develop through trying, looking again and making changes along the way.
 computing:
   - The subject covers how digital systems work and how to use them safely and with purpose.
   - Computing calls for logical thinking, since a machine does exactly what it is told to do.
-  - It ranges from giving precise instructions to creating, organising and sharing digital work.
+  - Computing ranges from giving precise instructions to creating, organising and sharing digital work.
   - Breaking a task into small, ordered steps is a habit that runs through all of computing.
   - Using technology well means understanding what a tool can do and where its limits lie.
   - Trying something, seeing the result and adjusting it is the usual way of working with computers.
@@ -41,11 +41,11 @@ design_technology:
   - Design and technology runs from a first idea, through making, to judging how well the result works.
   - Seeing how everyday things are put together is part of the subject, as well as making new ones.
   - Doing the steps of a practical job in a sensible order matters throughout this subject.
-  - It covers cooking and textiles as well as structures, mechanisms and the design of products.
+  - The subject covers cooking and textiles as well as structures, mechanisms and the design of products.
 geography:
   - Geography asks what places are like, why they are that way and how they are changing.
   - The subject looks at both the natural features of the Earth and the ways people use them.
-  - It works at every scale, from the nearest street to the whole of the planet.
+  - Geography works at every scale, from the nearest street to the whole of the planet.
   - Comparing one place with another is one of the main ways that geography builds understanding.
   - Maps, pictures and first-hand visits are all sources that the subject draws upon.
   - A central idea in geography is that people and their surroundings each affect the other.
@@ -55,7 +55,7 @@ history:
   - The subject places people and events in order, so that causes and consequences can be traced.
   - Stories, places and surviving objects each give a different way into the past.
   - Understanding the past means trying to see events as the people of the time saw them.
-  - It covers the lives of ordinary people as well as rulers, wars and great events.
+  - History covers the lives of ordinary people as well as rulers, wars and great events.
 languages:
   - Learning a language rests on hearing and using its words often, a little at a time.
   - Another language brings its own sounds, vocabulary and patterns, which can be compared with English.
@@ -80,13 +80,13 @@ pe:
 pshe:
   - PSHE stands for personal, social, health and economic education, much of which arises in daily life.
   - The subject deals with feelings, friendships, health, safety and the practical side of growing up.
-  - Its themes come round again at each age, as children take on more for themselves.
+  - The themes of PSHE come round again at each age, as children take on more for themselves.
   - Real situations and ordinary conversation are the usual starting points for this area of learning.
-  - It concerns how people look after themselves and how they treat those around them.
+  - PSHE concerns how people look after themselves and how they treat those around them.
   - The area takes in self-knowledge and independence as well as living alongside other people.
 re:
   - The subject asks what people believe, how they show it and what difference it makes to them.
-  - It takes in religious and non-religious views, and treats each as something to be understood.
+  - RE takes in religious and non-religious views, and treats each as something to be understood.
   - Stories, festivals, places and customs are all ways into the beliefs that lie behind them.
   - Questions of meaning, belonging and right and wrong run through the whole of the subject.
   - Beliefs are looked at both as ideas and as part of people's everyday lives.
@@ -94,7 +94,7 @@ re:
 citizenship:
   - Citizenship looks at how a society makes its decisions and how people can take part.
   - The subject covers rights and responsibilities, from the local community to the wider world.
-  - Fairness, rules and the common good are ideas that run through all of it.
-  - It concerns the institutions and shared efforts that allow people to live together.
+  - Fairness, rules and the common good are ideas that run through all of citizenship.
+  - Citizenship concerns the institutions and shared efforts that allow people to live together.
   - Public questions usually have more than one side, and weighing them is part of the subject.
   - Local life gives many first-hand examples of how communities organise and help themselves.

@@ -7,7 +7,7 @@ import type { SortedTag } from '../sorting/types';
 import { topicsOf } from '../topics/topicMap';
 import { placeTopic, SUBJECT_WORDS, type Placement } from './curriculum';
 import type { Variety } from './variety';
-import { capitalise, listOf } from './words';
+import { listOf } from './words';
 
 /** Below this, a subject is offered as a possibility and no topic is named. */
 export const LIKELY_CONFIDENCE = 0.55;
@@ -32,12 +32,12 @@ function topicWordings(topic: string, [where, at]: Placement): string[] {
     `The link is with ${topic}, part of ${where}.`,
     `Within ${at}, the nearest topic is ${topic}.`,
     `This ties in with ${topic} in ${where}.`,
-    `${capitalise(at)} includes ${topic}, which is where this fits.`,
+    `Work in ${where} includes ${topic}, which is where this fits.`,
     `That connects with ${topic}, an area of ${where}.`,
-    `It fits with ${topic}, a topic in ${at}.`,
+    `It fits with ${topic}, within ${where}.`,
     `It touches on ${topic}, which ${where} covers.`,
     `This falls under ${topic} in ${where}.`,
-    `The related topic in ${at} is ${topic}.`,
+    `The related topic is ${topic}, in ${where}.`,
   ];
 }
 

@@ -12,7 +12,7 @@ import { countWords, listOf } from './words';
 /** A little over the least, since people count hyphens and dashes differently. */
 const FEWEST_WORDS = NARRATIVE_WORDS.min + 2;
 /** An account that must be cut leaves room for its link. */
-const CUT_ACCOUNT_WORDS = 80;
+const CUT_ACCOUNT_WORDS = 98;
 const PRINT_WORDS = 24;
 const TITLE_WORDS = 12;
 /** Keeps 120 words, however long each is, inside a narrative's 4,000 characters. */

@@ -86,7 +86,7 @@ function weave(sentence: string, firstNames: string[], variety: Variety): string
   const isPlural = firstNames.length > 1;
   const clause = firstClause(sentence);
   const isNamed = (text: string): boolean => firstNames.some((name) => mentions(text, name));
-  if (firstNames.some((name) => sentence.startsWith(name))) return sentence;
+  if (isNamed(wordsOf(sentence)[0] ?? '')) return sentence;
   if (
     isPlural &&
     POINTS_TO_ONE_CHILD.test(clause) &&

@@ -34,7 +34,7 @@ export function splitSentences(text: string): string[] {
       sentences.push(piece.replace(/^[-*•] +/, ''));
     }
   }
-  return sentences.filter((sentence) => /[\p{L}\p{N}]/u.test(sentence)).flatMap(breakRunOn);
+  return sentences.filter((sentence) => /[\p{L}\p{N}\p{So}]/u.test(sentence)).flatMap(breakRunOn);
 }
 
 /** With a capital and a full stop. */
@@ -46,7 +46,7 @@ export function asSentence(text: string): string {
 const STRUGGLE =
   /n't\b|\b(?:not|struggl|refus|hard|difficult|tricky|wrong|stuck|cried|tears|gave up|mistake|muddl|confus|help|but|first time|by (?:him|her)self|own)/i;
 const CHATTER =
-  /\b(?:hang on|hold on|sorry|what else|where was I|what was I|I need to|I must|remember to|kettle|bye|that's (?:it|all|about it)|let me think|put (?:it|that) down|(?:is|was) (?:it|this) recording)\b/i;
+  /\b(?:hang on,|what was I|I need to|I must|remember to|kettle|bye|that's (?:it|all|about it)|let me think|put (?:it|that) down|(?:is|was) (?:it|this) recording)\b/i;
 
 function informativeness(sentence: string, keywords: string[]): number {
   if (CHATTER.test(sentence)) return -1;
@@ -73,23 +73,46 @@ export function cutShort(text: string, mostWords: number): string {
         .replace(/[,.;:]$/, '')}…`;
 }
 
+const REFERS_BACK = /^(?:it|that|this|but|so|which|because)\b|^(?:\S+ ){1,5}(?:it|them)\b/i;
+const LONGEST_PASSAGE = 60;
+
+/** "He got cross about it" is kept only with the sentence that says what "it" was. */
+function passagesOf(sentences: string[]): string[][] {
+  const passages: string[][] = [];
+  for (const sentence of new Set(sentences)) {
+    const last = passages.at(-1) ?? [];
+    const fits = countWords([...last, sentence].join(' ')) <= LONGEST_PASSAGE;
+    const isTelling = (text: string): boolean => !CHATTER.test(text);
+    if (
+      last.length === 1 &&
+      fits &&
+      REFERS_BACK.test(sentence) &&
+      [...last, sentence].every(isTelling)
+    )
+      last.push(sentence);
+    else passages.push([sentence]);
+  }
+  return passages;
+}
+
 /** The most informative sentences that fit, whole and in their order. */
 export function keepBest(sentences: string[], mostWords: number, keywords: string[]): string[] {
-  const ranked = [...new Set(sentences)]
-    .map((text, place) => ({ text: cutShort(text, mostWords), place }))
-    // The first sentence usually says what the rest are about.
-    .map((entry) => ({
-      ...entry,
-      score: informativeness(entry.text, keywords) * (entry.place ? 1 : 2),
-    }))
-    .sort((a, b) => b.score - a.score);
-  let room = mostWords;
-  return ranked
-    .filter(({ text, score }, rank) => {
-      const fits = countWords(text) <= room && (score >= 0 || rank === 0);
-      if (fits) room -= countWords(text);
-      return fits;
+  const passages = passagesOf(sentences.map((sentence) => cutShort(sentence, mostWords)));
+  const ranked = passages
+    .map((passage, place) => {
+      const score = informativeness(passage.join(' '), keywords);
+      // The first sentence usually says what the rest are about.
+      return { passage, score: place === 0 ? score * 3 : score };
     })
-    .sort((a, b) => a.place - b.place)
-    .map(({ text }) => text);
+    .sort((a, b) => b.score - a.score);
+
+  const kept = new Set<string[]>();
+  let room = mostWords;
+  for (const { passage, score } of ranked) {
+    const words = countWords(passage.join(' '));
+    if (words > room || (score < 0 && kept.size > 0)) continue;
+    kept.add(passage);
+    room -= words;
+  }
+  return passages.filter((passage) => kept.has(passage)).flat();
 }

@@ -5,15 +5,26 @@ import { isOrdinaryWord } from './vocabulary';
 import { anyOf, bare, escapePattern, listOf, wordsOf } from './words';
 
 const QUOTATION = /("[^"\n]*"|“[^”\n]*”|(?<=^|\s)'[^'\n]+'(?=$|[\s,.!?]))/;
-const PICTURES =
-  /(?![©®™♭♯♮])[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{Regional_Indicator}]/gu;
+/** Faces, hearts and applause are the parent's tone. Other emoji may be facts: "found a 🐸". */
+const TONE_EMOJI =
+  /(?<!\u200d)[\u{1f600}-\u{1f637}\u{1f641}-\u{1f644}\u{1f64c}\u{1f64f}\u{1f923}\u{1f929}\u{1f970}-\u{1f97a}\u{1f495}-\u{1f49c}❤👍👏🎉💪✨](?:\p{Emoji_Modifier}|\ufe0f|\u200d.)*/gu;
 /** Where a misspelling may be the child's own, and so the point of the note. */
 const ABOUT_SPELLING =
   /\b(?:spel[lt](?:ed|s|ing it)?|misspel\w+|instead of|(?:wrote|writes) \S+ (?:as|for))\b/i;
 
+/** Where "er" may be a sound or an ending. */
+const ABOUT_LETTERS =
+  /\b(?:phonic|sound|digraph|verb|ending|suffix)|\b(?:ai|ay|oi|ir|ur|ee|oo|est)\b/i;
+const ER = /,?(?<![\p{L}'-])[Ee]r(?![\p{L}'-])(?:,|\.{2,}|…)?/gu;
+
 const FILLERS: [RegExp, string][] = [
+  [/,?(?<![\p{L}'-])(?:[Uu]m+|[Uu]h+m?|[Ee]rm+)(?![\p{L}'-])(?:,|\.{2,}|…)?/gu, ''],
   [
-    /,?(?<![\p{L}'-])(?:[Uu]m+|[Uu]h+m?|[Ee]rm+|[Ee]r(?! (?:and|verb|end|sound|word|ist)))(?![\p{L}'-])(?:,|\.{2,}|…)?/gu,
+    /(?:\band then +)?\b(?:hang|hold) on(?:,? (?:a (?:sec|second|minute)|put (?:it|that) down|sorry))+\b[,.]?/gi,
+    '',
+  ],
+  [
+    /(?<=^|[.!?] )[ ,]*(?:what else|where was I|let me think|oh yes|oh and)(?:[,.?]|(?= (?:we|s?he)\b))/gi,
     '',
   ],
   [/, (?:you know|like|I mean),|(?<!\b(?:do|did|if|as)) you know\b,?/gi, ''],
@@ -106,7 +117,8 @@ function capitaliseName(text: string, { firstName }: Learner): string {
     const [next] = wordsOf(text.slice(index + typed.length, index + typed.length + 30));
     const leadsVerb =
       isPastVerb(bare(next)) && !/\b(?:the|a|his|her) $/i.test(text.slice(0, index));
-    return leadsVerb || !isOrdinaryWord(typed.toLowerCase()) ? firstName : typed;
+    const isOneOfTwo = /^ and (?:[iI]|\p{Lu}\w+) /u.test(text.slice(index + typed.length));
+    return leadsVerb || isOneOfTwo || !isOrdinaryWord(typed.toLowerCase()) ? firstName : typed;
   });
 }
 
@@ -117,8 +129,7 @@ function isShouted(text: string): boolean {
 /** The parent's own words, without fillers, shorthand or slips. Quotations are left as they are. */
 export function tidy(note: string, children: Learner[]): string {
   const plain = (isShouted(note) ? note.toLowerCase() : note)
-    .replace(PICTURES, ' ')
-    .replace(/(?<!\p{L})[\u200d\ufe0f\u20e3]+|\ufe0f/gu, '')
+    .replace(TONE_EMOJI, /\p{L}/u.test(note) ? ' ' : '$&')
     .replace(/[^\P{Cc}\n]|\p{Surrogate}/gu, ' ')
     .replace(/[‘’]/g, "'")
     .replace(/[^\S\n]+/g, ' ');
@@ -128,7 +139,10 @@ export function tidy(note: string, children: Learner[]): string {
     .split(QUOTATION)
     .map((part, index) => {
       if (index % 2) return part;
-      const expanded = applyAll(part, [...FILLERS, ...SHORTHAND]);
+      const expanded = applyAll(ABOUT_LETTERS.test(plain) ? part : part.replace(ER, ''), [
+        ...FILLERS,
+        ...SHORTHAND,
+      ]);
       const spelt = restoreCapitals(keepSpelling ? expanded : mendSpelling(expanded));
       return children.reduce(capitaliseName, spelt);
     })

@@ -21,7 +21,11 @@ export class WorkerProcess<Methods extends WorkerMethods> {
     this.pool = workerpool.pool(fileURLToPath(script) + extname(import.meta.url), {
       workerType: 'process',
       maxWorkers: 1,
-      forkOpts: { execArgv: ['--import', tsxLoader] },
+      forkOpts: {
+        execArgv: ['--import', tsxLoader],
+        // glibc otherwise keeps, for each thread, the memory that compiling a model's WASM used.
+        env: { MALLOC_ARENA_MAX: '1', ...process.env },
+      },
     });
   }
 

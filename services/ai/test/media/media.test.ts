@@ -1,3 +1,4 @@
+import { execFileSync } from 'node:child_process';
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
@@ -47,6 +48,18 @@ describeWith('ffmpeg', 'espeak-ng')('speech', () => {
     ['clapping', "aevalsrc='(random(0)-.5)*exp(-12*mod(t,0.7))':d=6"],
   ])('%s gives no words', async (_, source) => {
     expect(await ai.transcribe(made(source))).toBe('');
+  });
+
+  test('with no ffmpeg on PATH, only a try-out uses the packaged one', async () => {
+    const file = made('sine=d=1');
+    const script = `const { decodeAudio } = await import(process.argv[1]);
+      for (const allowed of [false, true])
+        console.log(await decodeAudio(process.argv[2], allowed).then((s) => s.length > 0, (e) => e.message));`;
+    const decoder = new URL('../../src/speech/decodeAudio.ts', import.meta.url).href;
+    const args = ['--import', 'tsx', '--input-type=module', '-e', script, decoder, file];
+    expect(execFileSync(process.execPath, args, { env: { PATH: folder }, encoding: 'utf8' })).toBe(
+      'Voice notes need ffmpeg installed on the server.\ntrue\n',
+    );
   });
 
   test('a recording well over five minutes is refused', async () => {

@@ -39,6 +39,8 @@ test.each([
   ['wrote becuase instead of because', 'Ada wrote becuase instead of because.'],
   ['tried mediation with a friend', 'Ada tried mediation with a friend.'],
   ['played on the Nintendo DS', 'Ada played on the Nintendo DS.'],
+  ['practised ai, oi and er', 'Ada practised ai, oi and er.'],
+  ['found a 🐸 👍🏽', 'Ada found a 🐸.'],
   ['read about 55 BC', 'Ada read about 55 BC.'],
 ])('%s', (note, account) => expect(accountOf(note)).toBe(account));
 

@@ -167,6 +167,7 @@ describe('the link', () => {
 
 test.each<[Partial<WriteUpInput>, string]>([
   [{ note: 'buy milk' }, '“Buy milk.”'],
+  [{ note: '🎉' }, '🎉'],
   [{ note: '', kind: 'voice' }, 'no speech was heard'],
   [{ note: '', kind: 'photo' }, 'A photo was saved for Sam.'],
 ])('%j claims no learning', (changes, words) => {
