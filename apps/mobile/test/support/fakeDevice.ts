@@ -5,8 +5,8 @@ import type { NetworkListeners } from '@/device/network';
 import type { MediaFiles } from '@/sync/mediaLibrary';
 import { connectTo, memoryFiles } from './memoryStorage';
 
-// The asm.js build loads no second file, which the native presets could not fetch.
-const loadSqlJs = (): ReturnType<InitSqlJsStatic> => require('sql.js/dist/sql-asm.js')();
+// This build loads no second file, which the native presets could not fetch.
+const loadSqlJs = (): ReturnType<InitSqlJsStatic> => require('sql.js/dist/sql-wasm-inline.js')();
 
 export const device = {
   databases: new Map<string, Database>(),

@@ -111,6 +111,9 @@ export const restoreRecord = defineEndpoint({
   method: 'POST',
   path: '/sync/restore',
   access: 'parent',
-  body: z.object({ kind: kindSchema, record: z.looseObject({ id: idField, version: z.int32().min(0) }) }),
+  body: z.object({
+    kind: kindSchema,
+    record: z.looseObject({ id: idField, version: z.int32().min(0) }),
+  }),
   response: z.looseObject({ id: idField, version: z.number().int() }),
 });

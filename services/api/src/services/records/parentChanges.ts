@@ -44,7 +44,9 @@ function merge(
   try {
     return newRecord(kind, id, caller, change.fields);
   } catch (error) {
-    throw error instanceof ZodError ? invalid(error.issues[0]?.message ?? error.message) : error;
+    // What was sent has been checked already, so this is a field that was left out.
+    const missing = error instanceof ZodError && error.issues[0]?.path.join('.');
+    throw missing ? invalid(`A new ${noun} needs “${missing}”.`) : error;
   }
 }
 
