@@ -1,3 +1,4 @@
+import { startChat } from '../sockets/chat';
 import type { ServerHook } from './hook';
 
-export const hooks: ServerHook[] = [];
+export const hooks: ServerHook[] = [startChat];

@@ -89,7 +89,14 @@ describe('deletion', () => {
     const left = (await ourTables()).filter(
       (table) => !reached.some(({ relname }) => relname === table),
     );
-    expect(left.sort()).toEqual(['ChatThread', 'CrashReport', 'RateLimit', 'Session']);
+    expect(left.sort()).toEqual([
+      'CatalogueAuthor',
+      'CatalogueEdition',
+      'CrashReport',
+      'RateLimit',
+      'Session',
+      'SocketAttachment',
+    ]);
   });
 
   it('needs the family’s name, ends access at once and leaves no trace', async () => {

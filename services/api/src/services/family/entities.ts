@@ -37,6 +37,22 @@ export const EXPORTED: Exported[] = [
     list: (db, { userId }) =>
       db.message.findMany({ where: { senderId: userId }, orderBy: { sentAt: 'asc' } }),
   },
+  {
+    table: 'ThreadMember',
+    name: 'threads',
+    list: (db, { userId }) => db.threadMember.findMany({ where: { userId } }),
+  },
+  {
+    table: 'Block',
+    name: 'blocks',
+    list: (db, { userId }) => db.block.findMany({ where: { blockerId: userId } }),
+  },
+  {
+    table: 'Complaint',
+    name: 'complaints',
+    list: (db, { userId }) =>
+      db.complaint.findMany({ where: { reporterId: userId }, omit: { quote: true } }),
+  },
 ];
 
 /** Every other table, and why it is not in the JSON. A test keeps the two lists complete. */
@@ -48,5 +64,9 @@ export const NOT_EXPORTED: Partial<Record<Prisma.ModelName, string>> = {
   Tombstone: 'no family’s content',
   AppliedChange: 'no family’s content',
   CrashReport: 'tied to no family',
+  ChatThread: 'no family’s content',
+  SocketAttachment: 'no family’s content',
   CommunityMember: 'no family’s content',
+  CatalogueAuthor: 'public data',
+  CatalogueEdition: 'public data',
 };
