@@ -11,7 +11,10 @@ strands:
           - Everyday situations raise questions about wellbeing, relationships and responsibility that can be talked through.
           - This area involves the knowledge and habits that help people to stay healthy, safe and independent.
         terms: >-
-          pshe, pshce, pse, rse, rshe, psed, phse, personal development, personal and social, social and emotional, life skills, wellbeing, well being, health and wellbeing, health education, relationships education, social skills, soft skills, circle time, jigsaw pshe, coram life education, life bus, asdan, emotional literacy, elsa session, social story, youth club, youth worker, mentoring, skills builder, character education, skills for life, bbc teach pshe, big life journal, deschooling chat
+          pshe, pshce, pse, rse, rshe, psed, phse, personal development, personal and social, social and emotional, life skills, wellbeing,
+          well being, health and wellbeing, health education, relationships education, social skills, soft skills, circle time, jigsaw pshe,
+          coram life education, life bus, asdan, emotional literacy, elsa session, social story, youth club, youth worker, mentoring, skills
+          builder, character education, skills for life, bbc teach pshe, big life journal, deschooling chat
         weak: >-
           mentor, mature, growing up, choices, heart to heart, social
       - id: feelings
@@ -22,9 +25,14 @@ strands:
           - Strong emotions are easier to manage with simple strategies such as pausing, breathing slowly and talking.
           - People can feel differently about the same event, and faces, voices and actions give clues.
         terms: >-
-          feelings, emotions, big feelings, naming feelings, emotion cards, feelings wheel, feelings chart, colour monster, zones of regulation, red zone, green zone, self regulation, emotional regulation, co regulation, dysregulated, calm corner, calm down, calming strategy, calm jar, worry monster, worry box, worry doll, huge bag of worries, ruby's worry, inside out, anger, angry feelings, temper, jealous, jealousy, disappointment, embarrassed, belly breathing, deep breaths, count to ten, interoception, sensory overload, used his words, used her words
+          feelings, emotions, big feelings, naming feelings, emotion cards, feelings wheel, feelings chart, colour monster, zones of
+          regulation, red zone, green zone, self regulation, emotional regulation, co regulation, dysregulated, calm corner, calm down,
+          calming strategy, calm jar, worry monster, worry box, worry doll, huge bag of worries, ruby's worry, inside out, anger, angry
+          feelings, temper, jealous, jealousy, disappointment, embarrassed, belly breathing, deep breaths, count to ten, interoception,
+          sensory overload, used his words, used her words, frustration, emotional, how he felt, how she felt, how it felt, how i feel,
+          talked it through
         weak: >-
-          angry, sad, cross, upset, worried, worry, meltdown, frustrated, scared, calm, overwhelmed, tantrum, nervous
+          angry, sad, cross, upset, worried, worry, meltdown, frustrated, scared, calm, overwhelmed, tantrum, nervous, cried, tears
       - id: mental-health
         name: mental wellbeing
         stages: [ks2, ks3, ks4]
@@ -33,7 +41,11 @@ strands:
           - Rest, activity, time outdoors and contact with other people all affect mood and state of mind.
           - Thoughts, feelings and actions influence one another, so changing one can help to shift the others.
         terms: >-
-          mental health, mental wellbeing, anxiety, anxious thoughts, panic attack, depression, low mood, exam stress, burnout, mindfulness, meditation app, guided meditation, headspace, body scan, box breathing, breathing exercise, grounding technique, gratitude journal, happyself, mood tracker, self care, coping strategy, cbt, negative thoughts, catastrophising, counsellor, counselling, play therapy, camhs, youngminds, young minds, kooth, place2be, samaritans, self harm, eating disorder, loneliness, five ways to wellbeing, stigma
+          mental health, mental wellbeing, anxiety, anxious thoughts, panic attack, depression, low mood, exam stress, burnout, mindfulness,
+          meditation app, guided meditation, headspace, body scan, box breathing, breathing exercise, grounding technique, gratitude
+          journal, happyself, mood tracker, self care, coping strategy, cbt, negative thoughts, catastrophising, counsellor, counselling,
+          play therapy, camhs, youngminds, young minds, kooth, place2be, samaritans, self harm, eating disorder, loneliness, five ways to
+          wellbeing, stigma
         weak: >-
           stress, anxious, therapy, therapist, relax, cope, gratitude, journaling, lonely, mood, meditation
       - id: confidence
@@ -44,7 +56,11 @@ strands:
           - Setting a realistic goal involves breaking it into steps and treating mistakes as useful information.
           - A sense of identity comes from knowing personal qualities, interests and needs, and being able to express them.
         terms: >-
-          self esteem, self confidence, self worth, self belief, resilience, growth mindset, fixed mindset, power of yet, affirmation, positive self talk, goal setting, setting goals, new year resolution, vision board, comfort zone, you are awesome, perfectionism, making mistakes, setback, bounce back, all about me, what makes me special, my strengths, personal strengths, body image, body confidence, self image, self advocacy, assertive, speaking up, shyness, being brave, role model, losing gracefully, good loser
+          self esteem, self confidence, self worth, self belief, resilience, growth mindset, fixed mindset, power of yet, affirmation,
+          positive self talk, goal setting, setting goals, new year resolution, vision board, comfort zone, you are awesome, perfectionism,
+          making mistakes, setback, bounce back, all about me, what makes me special, my strengths, personal strengths, body image, body
+          confidence, self image, self advocacy, assertive, speaking up, shyness, being brave, role model, losing gracefully, good loser,
+          confident, perseverance, proud of myself, lost gracefully, bad loser, losing well
         weak: >-
           confidence, brave, shy, proud, identity, persevere, unique, strengths, courage
       - id: healthy-lifestyle
@@ -55,9 +71,13 @@ strands:
           - Everyday choices about food, rest and routine affect energy and mood as well as long-term health.
           - Keeping well involves knowing what the body needs and noticing what influences daily choices.
         terms: >-
-          healthy eating, healthy lifestyle, healthy choices, healthy habits, healthy snack, staying healthy, keeping healthy, five a day, 5 a day, eat the rainbow, junk food, sugary drinks, fizzy drinks, energy drinks, sugar swap, change4life, trying new foods, fussy eating, hydration, drinking water, sleep routine, bedtime routine, sleep hygiene, sleep diary, enough sleep, screen time, digital detox, screen free, habit tracker, sun safety, sun cream, sunscreen, sunburn, balanced lifestyle, self examination, blood donation, organ donation
+          healthy eating, healthy lifestyle, healthy choices, healthy habits, healthy snack, staying healthy, keeping healthy, five a day, 5
+          a day, eat the rainbow, junk food, sugary drinks, fizzy drinks, energy drinks, sugar swap, change4life, trying new foods, fussy
+          eating, hydration, drinking water, sleep routine, bedtime routine, sleep hygiene, sleep diary, enough sleep, screen time, digital
+          detox, screen free, habit tracker, sun safety, sun cream, sunscreen, sunburn, balanced lifestyle, self examination, blood
+          donation, organ donation, sleep matters, balanced diet, sugar in, wellness, screens before bed
         weak: >-
-          healthy, unhealthy, sleep, diet, sugar, habit, health, bedtime, treats
+          healthy, unhealthy, sleep, diet, sugar, habit, health, bedtime, treats, screens
       - id: hygiene
         name: hygiene and health care
         stages: [eyfs, ks1, ks2, ks3]
@@ -66,9 +86,12 @@ strands:
           - Looking after the body includes keeping clean and knowing how doctors, dentists and others can help.
           - Simple daily care limits the spread of germs and makes it easier to notice when something is wrong.
         terms: >-
-          hygiene, personal hygiene, hand washing, handwashing, washing hands, wash hands, brushing teeth, tooth brushing, toothbrushing, toothbrush, flossing, disclosing tablet, plaque, dental health, oral health, tooth decay, deodorant, body odour, showering, washing hair, head lice, nits, potty training, toilet training, catch it bin it, blowing nose, spreading germs, e-bug, get well soon, inhaler, epipen, managing allergies, immunisation, pharmacist, health services, skincare
+          hygiene, personal hygiene, hand washing, handwashing, washing hands, wash hands, brushing teeth, tooth brushing, toothbrushing,
+          toothbrush, flossing, disclosing tablet, plaque, dental health, oral health, tooth decay, deodorant, body odour, showering,
+          washing hair, head lice, nits, potty training, toilet training, catch it bin it, blowing nose, spreading germs, e-bug, get well
+          soon, inhaler, epipen, managing allergies, immunisation, pharmacist, health services, skincare, soap and water, clean teeth
         weak: >-
-          germs, dentist, doctor, nurse, optician, teeth, soap, vaccination, gp, asthma, allergy
+          germs, dentist, doctor, nurse, optician, teeth, soap, vaccination, gp, asthma, allergy, wash, bath
         order:
           prompt: Put the steps of washing hands in order.
           items: [wet the hands, add soap, rub all over, rinse off the soap, dry the hands]
@@ -80,7 +103,11 @@ strands:
           - Accurate words and reliable information make it easier to understand the body and to ask questions.
           - Everyone develops at a different rate, and trusted adults and health services can offer advice.
         terms: >-
-          puberty, period talk, first period, periods, period pants, period products, sanitary, tampon, menstrual wellbeing, body changes, changing body, voice breaking, wet dream, first bra, shaving, acne, mood swings, adolescence, what's happening to me, growing up book, birds and the bees, facts of life, where babies come from, how babies are made, sex education, sex ed, contraception, condom, sti, sexual health, safe sex, pregnancy choices, teenage pregnancy, amaze videos, brook advice
+          puberty, period talk, first period, periods, period pants, period products, sanitary, tampon, menstrual wellbeing, body changes,
+          changing body, voice breaking, wet dream, first bra, shaving, acne, mood swings, adolescence, what's happening to me, growing up
+          book, birds and the bees, facts of life, where babies come from, how babies are made, sex education, sex ed, contraception,
+          condom, sti, sexual health, safe sex, pregnancy choices, teenage pregnancy, amaze videos, brook advice, body will change, hormones
+          and moods, bra, spots and skin, menstruation, menopause, miscarriage
         weak: >-
           hormones, pregnancy, period, spots, teenager, pads, fertility
       - id: safety
@@ -91,12 +118,23 @@ strands:
           - Roads, water, fire and the home each have safety rules that reduce the chance of harm.
           - Thinking through a risky situation in advance makes it easier to act calmly if it happens.
         terms: >-
-          road safety, green cross code, stop look listen, crossing the road, zebra crossing, pelican crossing, green man, hi vis, seat belt, fire safety, fire drill, smoke alarm, escape plan, stop drop and roll, fire station, firefighter, firework safety, firework code, water safety, beach safety, beach flags, float to live, rip current, rnli, rail safety, level crossing, stranger danger, clever never goes, safe stranger, getting lost, got lost, personal safety, home safety, staying safe, keeping safe, crucial crew, junior citizen, hazard spotting, carbon monoxide alarm, knife crime, county lines
+          road safety, green cross code, stop look listen, crossing the road, zebra crossing, pelican crossing, green man, hi vis, seat
+          belt, fire safety, fire drill, smoke alarm, escape plan, stop drop and roll, fire station, firefighter, firework safety, firework
+          code, water safety, beach safety, beach flags, float to live, rip current, rnli, rail safety, level crossing, stranger danger,
+          clever never goes, safe stranger, getting lost, got lost, personal safety, home safety, staying safe, keeping safe, crucial crew,
+          junior citizen, hazard spotting, carbon monoxide alarm, knife crime, county lines, safely, dangerous, unsafe, what to do if, if he
+          got lost, our address, lifeguard flags, risky
         weak: >-
           safety, safe, danger, hazard, risk, stranger, kerb, matches, lost, phone number
         pairs:
           prompt: Match each safety item to what it does.
-          items: [[smoke alarm, warns of fire], [helmet, protects the head], [life jacket, keeps a person afloat], [reflective strip, shows up in headlights]]
+          items:
+            [
+              [smoke alarm, warns of fire],
+              [helmet, protects the head],
+              [life jacket, keeps a person afloat],
+              [reflective strip, shows up in headlights]
+            ]
       - id: first-aid
         name: first aid
         stages: [ks1, ks2, ks3, ks4]
@@ -105,12 +143,21 @@ strands:
           - Common injuries such as cuts, burns and bumps each have a few basic steps of treatment.
           - An emergency call needs clear information about what has happened and exactly where help is needed.
         terms: >-
-          first aid, first aider, first aid kit, mini first aid, st john ambulance, badgers first aid, red cross, cpr, chest compressions, rescue breaths, resuscitation, resus, recovery position, defibrillator, defib, aed, drabc, dr abc, primary survey, choking, back blows, abdominal thrusts, heimlich, bandage, sling, nosebleed, scald, treating burns, graze, sprain, cold compress, anaphylaxis, unconscious, unresponsive, casualty, 999, call 111, emergency call, emergency services, paramedic, restart a heart, emergency aid
+          first aid, first aider, first aid kit, mini first aid, st john ambulance, badgers first aid, red cross, cpr, chest compressions,
+          rescue breaths, resuscitation, resus, recovery position, defibrillator, defib, aed, drabc, dr abc, primary survey, choking, back
+          blows, abdominal thrusts, heimlich, bandage, sling, nosebleed, scald, treating burns, graze, sprain, cold compress, anaphylaxis,
+          unconscious, unresponsive, casualty, 999, call 111, emergency call, emergency services, paramedic, restart a heart, emergency aid
         weak: >-
           ambulance, emergency, plaster, burn, bleeding, wound, injury, ice pack, sting
         pairs:
           prompt: Match each problem to the first aid it needs.
-          items: [[a burn, cool running water for 20 minutes], [a bleeding cut, firm pressure on the wound], [a nosebleed, lean forward and pinch the nose], [choking and unable to cough, back blows]]
+          items:
+            [
+              [a burn, cool running water for 20 minutes],
+              [a bleeding cut, firm pressure on the wound],
+              [a nosebleed, lean forward and pinch the nose],
+              [choking and unable to cough, back blows]
+            ]
       - id: substances
         name: medicines, alcohol and other drugs
         stages: [ks1, ks2, ks3, ks4]
@@ -119,7 +166,10 @@ strands:
           - Reliable facts about alcohol, nicotine and other drugs help people to weigh risks and resist pressure.
           - Some substances and habits are addictive, and both the law and support services exist to limit harm.
         terms: >-
-          vaping, vape, e-cigarette, smoking, cigarette, tobacco, nicotine, passive smoking, alcohol, alcohol units, binge drinking, underage drinking, drink driving, drunk, hangover, drink spiking, spiked, drugs, illegal drugs, drug education, cannabis, ketamine, cocaine, ecstasy, nitrous oxide, talk to frank, addiction, addictive, substance misuse, overdose, medicine safety, medicine cabinet, prescription drugs, childproof, household chemicals, gambling, betting, drinkaware, snus
+          vaping, vape, e-cigarette, smoking, cigarette, tobacco, nicotine, passive smoking, alcohol, alcohol units, binge drinking,
+          underage drinking, drink driving, drunk, hangover, drink spiking, spiked, drugs, illegal drugs, drug education, cannabis,
+          ketamine, cocaine, ecstasy, nitrous oxide, talk to frank, addiction, addictive, substance misuse, overdose, medicine safety,
+          medicine cabinet, prescription drugs, childproof, household chemicals, gambling, betting, drinkaware, snus
         weak: >-
           medicine, tablets, dose, caffeine, calpol, substance, wine, beer
   - name: Relationships
@@ -132,7 +182,12 @@ strands:
           - Disagreements can be repaired by explaining calmly, apologising where needed and agreeing a fair way forward.
           - Getting on with others rests on kindness, honesty and respect, in play as well as shared tasks.
         terms: >-
-          friendship, making friends, new friend, good friend, fell out, falling out, made up with, taking turns, turn taking, sharing toys, saying sorry, said sorry, apologise, apology, compromise, conflict resolution, kindness, acts of kindness, being kind, bucket filling, filled a bucket, empathy, manners, please and thank you, polite, cooperation, cooperate, teamwork, socialising, playdate, play date, sleepover, home ed meet, social meet, left out, joining in, compliment, honesty, telling the truth, squabble, active listening
+          friendship, making friends, new friend, good friend, fell out, falling out, made up with, taking turns, turn taking, sharing toys,
+          saying sorry, said sorry, apologise, apology, compromise, conflict resolution, kindness, acts of kindness, being kind, bucket
+          filling, filled a bucket, empathy, manners, please and thank you, polite, cooperation, cooperate, teamwork, socialising, playdate,
+          play date, sleepover, home ed meet, social meet, left out, joining in, compliment, honesty, telling the truth, squabble, active
+          listening, friend trouble, argument with, kind to, unkindness, forgive, forgave, include others, included him, included her,
+          shared with, sorted it out, made up after, getting along, respectful
         weak: >-
           friend, share, kind, argument, sorry, negotiate, comforted, included, trust, lying, meet up
       - id: bullying
@@ -143,7 +198,10 @@ strands:
           - People who witness unkindness can help by refusing to join in, offering support and reporting it.
           - Resisting pressure from a group is easier with a few prepared words and a trusted person to ask.
         terms: >-
-          bully, bullying, bullied, anti bullying, anti-bullying week, odd socks day, cyberbullying, name calling, teasing, teased, picked on, picking on, banter, bystander, upstander, peer pressure, peer influence, dared, dares, fitting in, ganging up, clique, gossip, rumours, frenemy, toxic friend, hurtful, unkind, mean comments, nasty messages, standing up for, stood up for, kidscape, diana award, harassment, trolling, wrinkled heart
+          bully, bullying, bullied, anti bullying, anti-bullying week, odd socks day, cyberbullying, name calling, teasing, teased, picked
+          on, picking on, banter, bystander, upstander, peer pressure, peer influence, dared, dares, fitting in, ganging up, clique, gossip,
+          rumours, frenemy, toxic friend, hurtful, unkind, mean comments, nasty messages, standing up for, stood up for, kidscape, diana
+          award, harassment, trolling, wrinkled heart
         weak: >-
           pressure, excluded, mean, nasty, laughed at, gang, popular
       - id: families
@@ -154,7 +212,10 @@ strands:
           - Caring for a person or an animal involves noticing needs and meeting them gently and reliably.
           - Being part of a household brings responsibilities, which change as people grow and circumstances alter.
         terms: >-
-          different families, types of family, all kinds of families, two mums, two dads, single parent, step family, stepfamily, blended family, adoption, adopted, fostering, foster family, life story work, new baby, new sibling, baby brother, baby sister, young carer, caring for, looking after, babysitting, nappy change, parenting, family meeting, family life, special people, civil partnership, commitment, pet care, caring for pets, responsibility for, dementia, tango makes three, great big book of families
+          different families, types of family, all kinds of families, two mums, two dads, single parent, step family, stepfamily, blended
+          family, adoption, adopted, fostering, foster family, life story work, new baby, new sibling, baby brother, baby sister, young
+          carer, caring for, looking after, babysitting, nappy change, parenting, family meeting, family life, special people, civil
+          partnership, commitment, pet care, caring for pets, responsibility for, dementia, tango makes three, great big book of families
         weak: >-
           family, sibling, marriage, carer, baby, pet, gentle, poorly
       - id: loss
@@ -165,7 +226,10 @@ strands:
           - Talking, remembering and keeping familiar routines can all help when life changes or someone is missed.
           - Coping with a big change involves understanding what is happening and knowing who can give support.
         terms: >-
-          grief, grieving, bereavement, bereaved, memory box, memory jar, pet died, hamster died, cat died, dog died, grandad died, nan died, passed away, put to sleep, saying goodbye, badger's parting gifts, goodbye mog, invisible string, memory tree, sad book, winston's wish, cruse, hospice, divorce, parents separating, two homes, moving house, moving away, homesick, big changes, coping with change, change and loss, missing dad, missing mum, separation anxiety
+          grief, grieving, bereavement, bereaved, memory box, memory jar, pet died, hamster died, cat died, dog died, grandad died, nan
+          died, passed away, put to sleep, saying goodbye, badger's parting gifts, goodbye mog, invisible string, memory tree, sad book,
+          winston's wish, cruse, hospice, divorce, parents separating, two homes, moving house, moving away, homesick, big changes, coping
+          with change, change and loss, missing dad, missing mum, separation anxiety, death of, buried the, miss him, miss her, grave
         weak: >-
           death, died, dying, funeral, loss, transition, miss, separation, memories
       - id: consent
@@ -176,9 +240,13 @@ strands:
           - Understanding boundaries includes noticing when something feels wrong and knowing which trusted adults to tell.
           - Healthy relationships are marked by trust and equality, and are free from pressure or control.
         terms: >-
-          consent, personal boundaries, body boundaries, personal space, body autonomy, my body belongs to me, pants rule, pantosaurus, underwear rule, nspcc, childline, private parts, safe touch, unwanted touch, secrets and surprises, good secrets, bad secrets, trusted adult, safe adult, asking permission, saying no, healthy relationship, unhealthy relationship, respectful relationship, romantic relationship, red flags, coercive control, controlling behaviour, gaslighting, domestic abuse, dating, boyfriend, girlfriend, break up, crush on, sexual harassment, forced marriage, speak out stay safe
+          consent, personal boundaries, body boundaries, personal space, body autonomy, my body belongs to me, pants rule, pantosaurus,
+          underwear rule, nspcc, childline, private parts, safe touch, unwanted touch, secrets and surprises, good secrets, bad secrets,
+          trusted adult, safe adult, asking permission, saying no, healthy relationship, unhealthy relationship, respectful relationship,
+          romantic relationship, red flags, coercive control, controlling behaviour, gaslighting, domestic abuse, dating, boyfriend,
+          girlfriend, break up, crush on, sexual harassment, forced marriage, speak out stay safe, hugs and
         weak: >-
-          boundaries, privacy, permission, secret, hug, relationship, uncomfortable, respect, abuse
+          boundaries, privacy, permission, secret, hug, relationship, uncomfortable, respect, abuse, private
       - id: differences
         name: respecting differences
         stages: [eyfs, ks1, ks2, ks3, ks4]
@@ -187,7 +255,10 @@ strands:
           - Stereotypes are fixed ideas about groups, and questioning them helps people to be seen as individuals.
           - Including others means understanding that people think, move and communicate in many different ways.
         terms: >-
-          stereotype, gender stereotypes, neurodiversity, neurodivergent, autism, autistic, adhd, disability, disabled, hidden disability, wheelchair user, sunflower lanyard, guide dog, inclusion, inclusive, everyone is different, same and different, celebrating difference, respecting differences, being different, boys toys, girls toys, lgbt, lgbtq, pride month, gender identity, sexual orientation, coming out, homophobia, sexism, misogyny, masculinity, unconscious bias, no outsiders, skin colour, a kind of spark
+          stereotype, gender stereotypes, neurodiversity, neurodivergent, autism, autistic, adhd, disability, disabled, hidden disability,
+          wheelchair user, sunflower lanyard, guide dog, inclusion, inclusive, everyone is different, same and different, celebrating
+          difference, respecting differences, being different, boys toys, girls toys, lgbt, lgbtq, pride month, gender identity, sexual
+          orientation, coming out, homophobia, sexism, misogyny, masculinity, unconscious bias, no outsiders, skin colour, a kind of spark
         weak: >-
           differences, prejudice, diversity, racism, tolerance, diagnosis, accept
   - name: Living in the wider world
@@ -200,9 +271,13 @@ strands:
           - What appears online is often selected or edited, and it can influence mood, spending and self-image.
           - Sensible use of devices includes setting limits and thinking about who might see what is shared.
         terms: >-
-          social media, influencer, instagram filters, edited photos, airbrushed, fomo, doomscrolling, doom scrolling, comparing online, online friends, online strangers, online relationships, online behaviour, group chat, phone contract rules, first phone, phone rules, family agreement, age rating, age restriction, pegi, bbfc, loot box, in app purchases, sexting, nudes, sextortion, online grooming, pornography, harmful content, oversharing, snapchat streaks, digital wellbeing, thinkuknow, ceop, jessie and friends, viral challenge
+          social media, influencer, instagram filters, edited photos, airbrushed, fomo, doomscrolling, doom scrolling, comparing online,
+          online friends, online strangers, online relationships, online behaviour, group chat, phone contract rules, first phone, phone
+          rules, family agreement, age rating, age restriction, pegi, bbfc, loot box, in app purchases, sexting, nudes, sextortion, online
+          grooming, pornography, harmful content, oversharing, snapchat streaks, digital wellbeing, thinkuknow, ceop, jessie and friends,
+          viral challenge, discord, messaged, online world, being online
         weak: >-
-          online safety, tiktok, instagram, snapchat, whatsapp, likes, followers, blocked, selfie, online
+          online safety, tiktok, instagram, snapchat, whatsapp, likes, followers, blocked, selfie, online, phone
       - id: money-choices
         name: spending and saving
         stages: [ks1, ks2, ks3, ks4]
@@ -211,7 +286,10 @@ strands:
           - Looking after money includes keeping track of it, keeping it safe and noticing pressure to spend.
           - People earn, save and spend in different ways, and each choice means giving up something else.
         terms: >-
-          needs and wants, wants and needs, need or want, saving up, savings goal, saving jar, spend save give, gohenry, go henry, rooster money, hyperjar, starling kite, nimbl, bank account, debit card, bank card, pin number, cash machine, impulse buy, impulse buying, spending diary, spending habits, allowance, money management, managing money, money choices, money worries, moneysense, lifeskills barclays, financial education, money mule, buyer's remorse, earning money, pester power, birthday money
+          needs and wants, wants and needs, need or want, saving up, savings goal, saving jar, spend save give, gohenry, go henry, rooster
+          money, hyperjar, starling kite, nimbl, bank account, debit card, bank card, pin number, cash machine, impulse buy, impulse buying,
+          spending diary, spending habits, allowance, money management, managing money, money choices, money worries, moneysense, lifeskills
+          barclays, financial education, money mule, buyer's remorse, earning money, pester power, birthday money
         weak: >-
           pocket money, save, spend, budget, bank, afford, advert, scam, earn
       - id: careers
@@ -222,9 +300,13 @@ strands:
           - Jobs call for different skills and qualifications, alongside common habits such as reliability and clear communication.
           - Planning ahead for study or work means gathering information, comparing options and setting next steps.
         terms: >-
-          career, careers fair, careers advice, cv, cover letter, personal statement, job application, job interview, mock interview, work experience, work shadowing, saturday job, part time job, paper round, apprenticeship, t level, sixth form, college open day, college application, college interview, post 16, gcse options, ucas, employability, transferable skills, aspiration, dream job, when i grow up, different jobs, people who help us, kidzania, enterprise, young enterprise, entrepreneur, own business, business plan, fiver challenge, workplace
+          career, careers fair, careers advice, cv, cover letter, personal statement, job application, job interview, mock interview, work
+          experience, work shadowing, saturday job, part time job, paper round, apprenticeship, t level, sixth form, college open day,
+          college application, college interview, post 16, gcse options, ucas, employability, transferable skills, aspiration, dream job,
+          when i grow up, different jobs, people who help us, kidzania, enterprise, young enterprise, entrepreneur, own business, business
+          plan, fiver challenge, workplace, employer, interview practice, profession, salary
         weak: >-
-          job, college, university, interview, business, stall, customer, qualification, ambition
+          job, college, university, interview, business, stall, customer, qualification, ambition, work
       - id: independence
         name: everyday independence
         stages: [eyfs, ks1, ks2, ks3, ks4]
@@ -233,6 +315,11 @@ strands:
           - Managing daily life calls for planning time, looking after belongings and asking for help when needed.
           - Practical routines at home and out in public become easier with practice and gradually less support.
         terms: >-
-          chores, chore chart, housework, laundry, washing machine, washing up, dishwasher, hoovering, hoovered, vacuuming, ironing, mopping, folding clothes, pegging out, changing bedding, made his bed, made her bed, tidying, tidied, declutter, laying the table, set the table, shoelaces, shoe laces, tying laces, getting dressed, dressed himself, dressed herself, packed own bag, morning routine, visual timetable, time management, executive function, travel training, bus alone, home alone, own key, practical life, independence, living skills
+          chores, chore chart, housework, laundry, washing machine, washing up, dishwasher, hoovering, hoovered, vacuuming, ironing,
+          mopping, folding clothes, pegging out, changing bedding, made his bed, made her bed, tidying, tidied, declutter, laying the table,
+          set the table, shoelaces, shoe laces, tying laces, getting dressed, dressed himself, dressed herself, packed own bag, morning
+          routine, visual timetable, time management, executive function, travel training, bus alone, home alone, own key, practical life,
+          independence, living skills, on his own for the first, on her own for the first, responsible, independent, by bus alone, own
+          appointment, own packing, own alarm, own washing
         weak: >-
           responsibility, routine, tidy, organise, laces, buttons, planner, bins, cleaning

@@ -11,16 +11,20 @@ const anyOf = (patterns: string[]): RegExp => new RegExp(`\\b(?:${patterns.join(
 const NOT_DONE = anyOf([
   "(?:would|wo|did|was|were|is|have|has)(?:n['’]?t| not) (?:even |really |actually )?(?:do|doing|done|touch|touched|go|going|open|fancy|bother|happen|happening|get (?:to|round|near|any)|feel like|want|up for|in the mood|having|look at|sit|make it|manage any|practi[sc]e|on|running|interested)",
   "(?:could|ca)(?:n['’]?t| not) (?:face|be bothered|go|get to)",
-  'refus(?:ed|ing|es)|skipp?ed (?!with|rope|for|to|\\d)\\w+|ditched|abandoned|binned|scrapped|shelved|sacked off|swerved|bailed|postponed|dodg(?:ed|ing)|avoiding',
-  'cancell?ed|(?:called|rained|snowed) off|(?:was|is|were) (?:off|shut|closed|ill|poorly|a no|a write.?off|a non.?starter|a washout)',
-  '(?:meant|supposed|ment|suposed) to|should have been|(?:was|were) going to|had planned|plan was|planned (?:to do|on)',
+  'refus(?:ed|ing|es)|skipp?ed (?!with|rope|for|to|\\d)\\w+|ditched|(?<!an )abandoned|binned|scrapped|shelved|sacked off|swerved|bailed|postponed|dodg(?:ed|ing)|avoiding',
+  'cancell?ed|(?:called|rained|snowed) off|(?:was|is|were) (?:off|shut|closed|ill|poorly|a no|a write.?off|a non.?starter|a washout|going nowhere|a lost cause|not happening)',
+  '(?:meant|supposed|ment|suposed) to(?<=(?:^|was |were |d )\\w+ to)|should have been|(?:was|were) going to|had planned|plan was|planned (?:to do|on)',
   'never (?:got|happened|opened|made it|did)|gave up on|forgot (?:about|to do)|too (?:tired|wet|ill|poorly|cold|hot|windy) (?:for|to)',
-  'out (?:of )?the window|(?:stayed|left) (?:shut|closed|in the)|untouched|unopened|fell through|no (?:interest in|time for|chance of|appetite for)',
+  'went out (?:of )?the window|(?:stayed|left) (?:shut|closed|in the)|untouched|unopened|fell through|no (?:interest in|time for|chance of|appetite for)',
   '^(?:instead of|rather than)',
-  '^(?:no|not|zero|missed) (?!idea|help|tears|fuss|one|sure|bad|only|just|quite|a |hands|stabil|arm)\\w+(?: \\w+){0,3}[.,;:!]?$',
+  '^(?:no|not|zero|missed) (?!idea|help|tears|fuss|one|sure|bad|only|just|quite|a |hands|stabil|arm)\\w+(?: \\w+){0,3}(?=[.,;:!]?$)',
 ]);
 
-export const clausesOf = (text: string): string[] => text.split(CLAUSE_BREAK).filter(Boolean);
+const clausesOf = (text: string): string[] => text.split(CLAUSE_BREAK).filter(Boolean);
+
+/** The stretches of a note that might each be an activity of its own. */
+export const partsOf = (text: string): string[] =>
+  clausesOf(text).flatMap((clause) => clause.split(/ (?:and|plus|&|\+) /));
 
 /** Parts a note into what happened and what did not. */
 export function splitByHappening(text: string): { done: string; notDone: string } {

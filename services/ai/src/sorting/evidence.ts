@@ -42,6 +42,7 @@ function termEvidence(hits: TermHit[], fits: (sense: TermSense) => boolean): num
   const isStrong = (sense: TermSense): boolean => sense.strong && fits(sense);
   const phrases = sure.filter(({ words }) => words.length > 1);
   const respelt = hits.filter((hit) => !hit.covered && !isSure(hit));
+  const settings = sure.filter(({ setting }) => setting);
   const covered = hits.filter((hit) => hit.covered);
   return [
     Math.max(0, ...supportFrom(sure, fits)) ** 2,
@@ -50,6 +51,7 @@ function termEvidence(hits: TermHit[], fits: (sense: TermSense) => boolean): num
     damped(supportFrom(phrases, isStrong)),
     damped(supportFrom(respelt, fits)),
     damped(supportFrom(covered, fits)),
+    damped(supportFrom(settings, fits)),
   ];
 }
 
@@ -60,7 +62,7 @@ const behindBest = (values: number[]): number[] => {
 
 export function createReader(experts: Experts): Read {
   const { topics } = experts;
-  const respell = createSpeller(experts.spellings);
+  const respell = createSpeller(experts);
   const topicsByLabel = LABELS.map((label) =>
     topics.flatMap(({ subject }, topic) => (subject === label ? [topic] : [])),
   );

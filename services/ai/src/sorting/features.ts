@@ -3,6 +3,8 @@ import type { Experts, TermSense } from './model';
 import { isContentWord, phraseKey, type Word } from './words';
 
 const LONGEST_TERM = 6;
+const LEADS_TO_SETTING =
+  /(?:^| )(?:with|using|at|on|in|during|after|before|while|from)(?: (?:the|a|his|her|our))?$/;
 
 export interface TermHit {
   key: string;
@@ -10,6 +12,8 @@ export interface TermHit {
   senses: TermSense[];
   /** Inside a longer term, as "cycle" is in "water cycle". */
   covered: boolean;
+  /** Where or with what, rather than what: "phonics with the magnets". */
+  setting: boolean;
 }
 
 export function findTerms(terms: Experts['terms'], words: Word[]): TermHit[] {
@@ -22,7 +26,9 @@ export function findTerms(terms: Experts['terms'], words: Word[]): TermHit[] {
       const senses = terms.get(key);
       if (!senses) continue;
       if (hits.get(key)?.covered ?? true) {
-        hits.set(key, { key, words: run, senses, covered: to <= reach });
+        const lead = words.slice(Math.max(0, from - 2), from).map(({ plain }) => plain);
+        const setting = LEADS_TO_SETTING.test(lead.join(' '));
+        hits.set(key, { key, words: run, senses, covered: to <= reach, setting });
       }
       reach = Math.max(reach, to);
     }

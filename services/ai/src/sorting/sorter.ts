@@ -1,6 +1,6 @@
-import { NO_EVIDENCE_CONFIDENCE } from '@homeed/shared/records/moment';
+import { MAX_TAGS, NO_EVIDENCE_CONFIDENCE } from '@homeed/shared/records/moment';
 import { SUBJECTS, type Subject } from '@homeed/shared/subjects';
-import { clausesOf, piecesOf, splitByHappening } from './clauses';
+import { partsOf, piecesOf, splitByHappening } from './clauses';
 import { applyCorrections } from './corrections';
 import { createReader, type Reading } from './evidence';
 import { NONE, readModel, type SortingModel } from './model';
@@ -8,12 +8,12 @@ import { indexOfMax, rank, sum } from './numbers';
 import { loadEmbedder, type Embed } from './sentenceVectors';
 import { explainTag, pointsTo } from './tags';
 import type { SortedTag, Sorter } from './types';
-import { isContentWord, withoutNames } from './words';
+import { isContentWord, quote, withoutNames } from './words';
 
-const MAX_TAGS = 3;
 /** Together these bound the time that any text can take. */
 const MAX_PIECES = 24;
-const MAX_CLAUSES_TRIED = 3;
+const MAX_PARTS_TRIED = 3;
+const RIVAL_ODDS = 0.002;
 const OWN_EVIDENCE = 0.9;
 const RELIABLE_TERM = 0.7;
 /** A note that only says what did not happen is never among the sure ones. */
@@ -23,11 +23,12 @@ const WEAKEST_GUESS = 0.35;
 interface Verdict {
   reading: Reading;
   subject: Subject;
+  /** For each label; empty where no second subject may be drawn from the text. */
+  odds: number[];
   /** 0 where there is nothing to go on. */
   confidence: number;
 }
 
-/** A sorter over any model, so that training can try one before saving it. */
 export function createSorter(model: SortingModel, embed: Embed): Sorter {
   const read = createReader(model.experts);
 
@@ -37,7 +38,7 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
     const best = indexOfMax(odds.slice(0, NONE));
     const isEmpty = odds[NONE]! > Math.max(0.4, odds[best]!) || !reading.words.some(isContentWord);
     const confidence = isEmpty || odds[best]! < 0.2 ? 0 : Math.max(WEAKEST_GUESS, odds[best]!);
-    return { reading, subject: SUBJECTS[best]!, confidence };
+    return { reading, subject: SUBJECTS[best]!, odds, confidence };
   }
 
   async function judgeWhatHappened(text: string): Promise<Verdict> {
@@ -45,28 +46,37 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
     const verdict = done ? await judge(done, notDone) : undefined;
     if (verdict && (!notDone || verdict.confidence > WEAKEST_GUESS)) return verdict;
     const whole = await judge(text);
-    return { ...whole, confidence: Math.min(whole.confidence, NOT_DONE_CONFIDENCE) };
-  }
-
-  /** Clauses that hold a reliable term for another subject, and are sorted there on their own. */
-  async function judgeOtherClauses({ reading, subject }: Verdict): Promise<Verdict[]> {
-    const clauses = clausesOf(reading.text);
-    const others = reading.hits.filter(
-      (hit) =>
-        pointsTo(model.experts, hit, subject) === 0 &&
-        SUBJECTS.some((other) => pointsTo(model.experts, hit, other) >= RELIABLE_TERM),
-    );
-    const tried = clauses
-      .filter((clause) => others.some(({ words }) => clause.includes(words[0]!.written)))
-      .slice(0, clauses.length > 1 ? MAX_CLAUSES_TRIED : 0);
-    const verdicts: Verdict[] = [];
-    for (const clause of tried) verdicts.push(await judge(clause));
-    return verdicts;
+    return { ...whole, odds: [], confidence: Math.min(whole.confidence, NOT_DONE_CONFIDENCE) };
   }
 
   const standsAlone = ({ reading, subject, confidence }: Verdict): boolean =>
     confidence >= OWN_EVIDENCE &&
     reading.hits.some((hit) => pointsTo(model.experts, hit, subject) >= RELIABLE_TERM);
+
+  /** Parts of a note ("spellings, then piano") that hold a rival subject's term and stand alone. */
+  async function judgeParts({ reading, subject, odds }: Verdict): Promise<Verdict[]> {
+    const rivals = SUBJECTS.filter(
+      (rival, label) => rival !== subject && (odds[label] ?? 0) >= RIVAL_ODDS,
+    );
+    const rivalTerms = reading.hits.filter(
+      (hit) =>
+        !hit.setting &&
+        pointsTo(model.experts, hit, subject) < RELIABLE_TERM &&
+        rivals.some((rival) => pointsTo(model.experts, hit, rival) >= RELIABLE_TERM),
+    );
+    const parts = partsOf(reading.text);
+    const tried = parts
+      .filter((part) => rivalTerms.some(({ words }) => part.includes(quote(reading.text, words))))
+      .slice(0, MAX_PARTS_TRIED);
+    if (tried.length === 0 || tried.length === parts.length) return [];
+    const verdicts: Verdict[] = [];
+    for (const part of tried) verdicts.push(await judge(part));
+    const further = verdicts.filter((v) => rivals.includes(v.subject) && standsAlone(v));
+    if (further.length === 0) return [];
+    // Two activities split the odds between them, so the first is judged again without the others.
+    const remainder = await judge(parts.filter((part) => !tried.includes(part)).join(', '));
+    return remainder.subject === subject && standsAlone(remainder) ? [remainder, ...further] : [];
+  }
 
   async function sortText(text: string): Promise<SortedTag[]> {
     const verdicts: Verdict[] = [];
@@ -83,11 +93,11 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
       return [{ subject: top.subject, confidence, topicId: null, topic: null, why: [] }];
     }
 
-    const further = [...rest, ...(await judgeOtherClauses(top))].filter(standsAlone);
-    return [top, ...further]
+    const [first = top, ...others] = await judgeParts(top);
+    return [first, ...others, ...rest.filter(standsAlone)]
       .filter(({ subject }, i, all) => all.findIndex((v) => v.subject === subject) === i)
       .map(({ reading, subject, confidence }) =>
-        explainTag(model, reading, subject, Math.min(confidence, top.confidence)),
+        explainTag(model, reading, subject, Math.min(confidence, first.confidence)),
       );
   }
 

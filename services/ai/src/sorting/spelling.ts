@@ -1,4 +1,5 @@
 import { distance } from 'fastest-levenshtein';
+import type { Experts } from './model';
 import { stemOf, type Word } from './words';
 
 const SHORTEST_GUESS = 4;
@@ -28,7 +29,7 @@ function append(groups: Map<string, string[]>, key: string, word: string): void 
 }
 
 /** Returns a function that swaps an unknown word for the known one that it most likely misspells. */
-export function createSpeller(counts: Map<string, number>): (word: Word) => Word {
+export function createSpeller({ spellings: counts, terms }: Experts): (word: Word) => Word {
   const stems = new Set<string>();
   const bySound = new Map<string, string[]>();
   const byOutline = new Map<string, string[]>();
@@ -53,7 +54,10 @@ export function createSpeller(counts: Map<string, number>): (word: Word) => Word
       const edits = distance(plain, known);
       if (edits <= plain.length / 3) costs.set(known, edits - 0.6);
     }
-    const cost = (known: string): number => costs.get(known)! - 0.1 * Math.log(counts.get(known)!);
+    const cost = (known: string): number =>
+      costs.get(known)! -
+      0.15 * Math.log(counts.get(known)!) -
+      (terms.has(stemOf(known)) ? 0.3 : 0);
     return [...costs.keys()].sort((a, b) => cost(a) - cost(b))[0];
   }
 
