@@ -1,5 +1,8 @@
-import type { ReactNode } from 'react';
+import type { ReactElement } from 'react';
+import { BookShelf } from '@/components/books/BookShelf';
+import { useSelectedChild } from '@/stores/selectedChild';
 
-export function TodayReading(): ReactNode {
-  return null;
+export function TodayReading(): ReactElement | null {
+  const child = useSelectedChild();
+  return child ? <BookShelf childId={child.id} status="reading" /> : null;
 }
