@@ -139,12 +139,10 @@ describe('photos', () => {
 
   test('a new one is shrunk until it fits, and takes the place', async () => {
     answer(ImagePicker.launchCameraAsync, { assets: [{ uri: 'file:///a' }] });
-    jest
-      .mocked(encodeJpeg)
-      .mockImplementation(async (_uri, { longEdge }) => ({
-        uri: `file:///${longEdge}`,
-        bytes: longEdge * 1000,
-      }));
+    jest.mocked(encodeJpeg).mockImplementation(async (_uri, { longEdge }) => ({
+      uri: `file:///${longEdge}`,
+      bytes: longEdge * 1000,
+    }));
     const { session, stored, closed } = await openCapture('photo');
     const keep = jest.spyOn(session.media, 'keep');
     await tap('Take a photo');

@@ -18,7 +18,7 @@ export function TagRow({ tag, by }: { tag: SubjectTag; by: Moment['subjectsBy'] 
   return (
     <Row gap="md" align="flex-start">
       <IconTile name={SUBJECT_ICONS[tag.subject]} swatch={subjects[tag.subject]} />
-      <Column gap="none" fill>
+      <Column gap="none" fill justify="center" style={{ minHeight: 40 }}>
         <Row wrap justify="space-between" style={{ rowGap: 0 }}>
           <Text variant="strong">{SUBJECT_NAMES[tag.subject]}</Text>
           <Text
