@@ -303,14 +303,15 @@ model Lesson {
 }
 
 model LessonAttempt {
-  id        String   @id @db.Uuid
-  familyId  String   @db.Uuid
-  family    Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
-  version   Int
-  lessonId  String   @db.Uuid
-  startedAt DateTime @db.Timestamptz(3)
-  scorePct  Int
-  stars     Int
+  id         String   @id @db.Uuid
+  familyId   String   @db.Uuid
+  family     Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
+  version    Int
+  lessonId   String   @db.Uuid
+  startedAt  DateTime @db.Timestamptz(3)
+  scorePct   Int
+  stars      Int
+  scoreAfter Int?
 
   @@index([familyId, version])
 }
@@ -452,16 +453,18 @@ model User {
 }
 
 model Child {
-  id            String  @id @db.Uuid
-  familyId      String  @db.Uuid
-  family        Family  @relation(fields: [familyId], references: [id], onDelete: Cascade)
-  version       Int
-  name          String
-  dateOfBirth   String
-  readingLevel  Level
-  avatar        String
-  adaptiveScore Int     @default(70)
-  pinHash       String?
+  id             String    @id @db.Uuid
+  familyId       String    @db.Uuid
+  family         Family    @relation(fields: [familyId], references: [id], onDelete: Cascade)
+  version        Int
+  name           String
+  dateOfBirth    String
+  readingLevel   Level
+  avatar         String
+  adaptiveScore  Int       @default(70)
+  pinHash        String?
+  pinTries       Int       @default(0)
+  pinLockedUntil DateTime? @db.Timestamptz(3)
 
   sessions Session[]
 

@@ -249,6 +249,7 @@ CREATE TABLE "LessonAttempt" (
     "startedAt" TIMESTAMPTZ(3) NOT NULL,
     "scorePct" INTEGER NOT NULL,
     "stars" INTEGER NOT NULL,
+    "scoreAfter" INTEGER,
 
     CONSTRAINT "LessonAttempt_pkey" PRIMARY KEY ("id")
 );
@@ -339,6 +340,8 @@ CREATE TABLE "Child" (
     "avatar" TEXT NOT NULL,
     "adaptiveScore" INTEGER NOT NULL DEFAULT 70,
     "pinHash" TEXT,
+    "pinTries" INTEGER NOT NULL DEFAULT 0,
+    "pinLockedUntil" TIMESTAMPTZ(3),
 
     CONSTRAINT "Child_pkey" PRIMARY KEY ("id")
 );
