@@ -33,7 +33,7 @@ try {
     const body = { childId: demo.childId, ...demo.period, style };
     const { pdfKey } = await api.call(createReport, { body });
     const pdf = (await api.request('GET', `/media/${pdfKey}`)).bytes;
-    const pages = style === 'authority' ? [1, 2, 3] : [1, 2, illustratedPageAfter(pdf, 11)];
+    const pages = style === 'authority' ? [1, 2, 3] : [1, 3, illustratedPageAfter(pdf, 12)];
     const pictures = await Promise.all(pages.map((page) => pagePicture(pdf, page)));
     const size = { width: pages.length * (PAGE.width + GAP) + GAP, height: PAGE.height + 2 * GAP };
     const file = fileURLToPath(new URL(`../docs/images/report-${style}.png`, import.meta.url));

@@ -25,6 +25,8 @@ const SCRIPTS = [
 const TYPEFACES: { family: string; weights: string[] }[] = [
   { family: 'Inter', weights: [REGULAR, SEMIBOLD, '700Bold'] },
   { family: 'Noto Sans', weights: [REGULAR, SEMIBOLD] },
+  // Noto's Arabic draws dots apart from their letters, which doubles them in the PDF's text.
+  { family: 'IBM Plex Sans Arabic', weights: [REGULAR, SEMIBOLD] },
   ...SCRIPTS.map((script) => ({
     family: `Noto Sans ${script}`,
     weights: [REGULAR, SEMIBOLD],

@@ -7,14 +7,14 @@ export type Printable = string | { pieces: (string | [string])[]; rtl: boolean }
 const UNPRINTABLE_MARK = '\uFFFD';
 const PLAIN = /^[\x20-\x7E£°×÷½¼¾é–—‘’“”…]*$/;
 const SPACE = /[\s\u0085]+/g;
-// Joiners and variation selectors stay, as they shape emoji and Indic and Arabic letters.
+// Joiners, the emoji selector and flags' tags stay, as they shape emoji and Indic and Arabic letters.
 const INVISIBLE =
-  /(?!\u200C|\u200D|\uFE0F)[\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}\p{Default_Ignorable_Code_Point}\uFFF9-\uFFFC]/gu;
-const SHAPING_HINT = /\u200C|\u200D|\uFE0F/gu;
+  /(?!\u200C|\u200D|\uFE0F|[\u{E0020}-\u{E007F}])[\p{Cc}\p{Cs}\p{Noncharacter_Code_Point}\p{Default_Ignorable_Code_Point}\uFFF9-\uFFFC]/gu;
+const SHAPING_HINT = /\u200C|\u200D|\uFE0F|[\u{E0020}-\u{E007F}]/gu;
 /** More than any real letter or emoji has; piles of accents would spill over other lines. */
 const MOST_POINTS_IN_A_LETTER = 12;
 const MOST_MARKS_IN_A_ROW = /(\p{M}{4})\p{M}+/gu;
-const STARTS_RIGHT_TO_LEFT = /^\P{L}*[\p{Script=Arabic}\p{Script=Hebrew}]/u;
+const RIGHT_TO_LEFT = /[\p{Script=Arabic}\p{Script=Hebrew}]/gu;
 
 /** The most letters of one word that are sure of room: in a paragraph, and in a cell or title. */
 const LONGEST_WORD = { paragraph: 22, tight: 15 };
@@ -76,12 +76,15 @@ export function createPrinter(coverage: Set<number>[]): Printer {
 
   function arrange(text: string, longest: number): Printable {
     const line = clean(text);
-    const rtl = STARTS_RIGHT_TO_LEFT.test(line);
     const parts = line.split(AWKWARD_WORD);
-    if (parts.length === 1 && !rtl) return line;
+    const rightToLeft = line.match(RIGHT_TO_LEFT)?.length ?? 0;
+    if (parts.length === 1 && rightToLeft === 0) return line;
+    const pieces = parts.map((part, at) => (at % 2 ? piecesOf(part, longest) : [part]));
+    if (rightToLeft === 0) return { pieces: pieces.flat(), rtl: false };
+    // Boxed pieces have no direction and would be reordered, so these break at zero-width spaces.
     return {
-      pieces: parts.flatMap((part, at) => (at % 2 ? piecesOf(part, longest) : [part])),
-      rtl,
+      pieces: [pieces.map((word) => word.flat().join('\u200B')).join('')],
+      rtl: rightToLeft * 2 > (line.match(/\p{L}/gu)?.length ?? 0),
     };
   }
 

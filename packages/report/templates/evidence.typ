@@ -38,6 +38,8 @@
 }
 
 #let subject(part, for-family, size) = {
+  // A long subject opens a new page, which also lets Typst lay such chapters out in parallel.
+  if for-family and part.quotes.len() > 20 { pagebreak(weak: true) }
   section-head(part.title, count: part.count, size: size)
   for note in part.notes {
     block(sticky: part.quotes.len() > 0, spacing: 2.6mm, text(size: 9pt, fill: quiet, par(say(note))))

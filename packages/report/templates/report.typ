@@ -18,6 +18,9 @@
   lang: "en",
   region: "gb",
   hyphenate: false,
+  ligatures: false,
+  overhang: false,
+  cjk-latin-spacing: none,
 )
 #set par(leading: 0.72em, spacing: 1.2em, linebreaks: "simple")
 #set page(

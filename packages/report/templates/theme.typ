@@ -13,8 +13,7 @@
 
 /// Sets a person's text; see `Printable` in src/printable.ts.
 #let say(value) = if type(value) == str { value } else {
-  let words = value.pieces.map(piece => if type(piece) == str { piece } else { box(piece.first()) }).join()
-  if value.rtl { text(dir: rtl, words) } else { words }
+  value.pieces.map(piece => if type(piece) == str { piece } else { box(piece.first()) }).join()
 }
 
 /// The same as a paragraph of its own, which a right-to-left script starts at the right.

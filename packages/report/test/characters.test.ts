@@ -53,11 +53,26 @@ const everywhere = (texts: string[], style: string, details = {}) =>
   );
 
 describeWith('pdftotext')('people’s text', () => {
-  test.each(Object.entries(NOTES))('%s reads back as it was written', async (_, note) => {
+  const { Urdu, ...others } = NOTES;
+
+  test.each(Object.entries(others))('%s reads back as it was written', async (_, note) => {
     const text = textOf(await press.print(reportInput({ moments: [moment({ narrative: note })] })));
     // pdftotext guesses at spaces, and some letters have two spellings.
     const bare = (words: string) => words.replaceAll(' ', '').normalize();
     expect(bare(text)).toContain(bare(note));
+  });
+
+  // pdftotext reverses the letters of a right-to-left ligature, so their order can't be read back.
+  test('every letter of Urdu is printed once', async () => {
+    const text = textOf(await press.print(reportInput({ moments: [moment({ narrative: Urdu })] })));
+    const letters = (words: string) => words.match(/\p{Script=Arabic}/gu)?.sort();
+    expect(letters(text)).toEqual(letters(Urdu));
+  });
+
+  test('an Arabic name leaves an English sentence in its order', async () => {
+    const moments = [moment({ narrative: 'مريم read a well-known, much-loved story.' })];
+    const text = textOf(await press.print(reportInput({ moments })));
+    expect(text).toContain('read a well-known, much-loved story.');
   });
 
   test('what cannot be drawn is marked, and what is invisible is dropped', async () => {
@@ -74,7 +89,12 @@ describeWith('pdftotext')('people’s text', () => {
   });
 
   test.each(['authority', 'family'])('%s: endless words stay inside the margins', async (style) => {
-    const texts = ['W'.repeat(4000), `https://example.org/${'a1'.repeat(300)}`, '🦕'.repeat(400)];
+    const texts = [
+      'W'.repeat(4000),
+      `https://example.org/${'a1'.repeat(300)}`,
+      '🦕'.repeat(400),
+      'ش'.repeat(600),
+    ];
     const photos = new Map([['photo', await photo(640, 20)]]);
     const bounds = textBounds(await press.print(everywhere(texts, style, { photos })));
     expect(bounds.left).toBeGreaterThan(21);

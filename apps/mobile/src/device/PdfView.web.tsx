@@ -4,9 +4,6 @@ import { LoadingView } from '@/components/common/StateViews';
 import { t } from '@/locales';
 import type { PdfViewProps } from './PdfView';
 
-/** Sharp on a dense screen, and when the browser is zoomed. */
-const SCALE = 2.5;
-
 async function open(uri: string): Promise<PDFDocumentProxy> {
   // PDF.js is large, so it is a bundle of its own that only the reader fetches.
   const { getDocument } = await import('./pdfjs.web');
@@ -14,9 +11,14 @@ async function open(uri: string): Promise<PDFDocumentProxy> {
   return getDocument({ data, isEvalSupported: false, disableFontFace: true }).promise;
 }
 
-async function draw(pdf: PDFDocumentProxy, number: number): Promise<HTMLCanvasElement> {
+async function draw(
+  pdf: PDFDocumentProxy,
+  number: number,
+  width: number,
+): Promise<HTMLCanvasElement> {
   const page = await pdf.getPage(number);
-  const viewport = page.getViewport({ scale: SCALE });
+  const pixels = width * Math.max(2, window.devicePixelRatio);
+  const viewport = page.getViewport({ scale: pixels / page.getViewport({ scale: 1 }).width });
   const canvas = document.createElement('canvas');
   Object.assign(canvas, { width: viewport.width, height: viewport.height });
   Object.assign(canvas.style, { display: 'block', width: '100%' });
@@ -45,7 +47,7 @@ function Page({ pdf, number, onError }: PageProps): ReactElement {
     const observer = new IntersectionObserver((changes) => {
       wanted = changes.at(-1)?.isIntersecting ?? false;
       if (!wanted) return element.replaceChildren();
-      draw(pdf, number).then(
+      draw(pdf, number, element.clientWidth).then(
         (canvas) => wanted && element.replaceChildren(canvas),
         () => wanted && onError(),
       );

@@ -9,10 +9,10 @@ export const reports = {
   },
   styles: { authority: 'Local Authority', family: 'Family record' },
   styleHints: {
-    authority: 'Short and factual, with dated examples for each subject.',
+    authority: 'Short and factual, with dated examples.',
     family: 'Every approved moment, with a cover, photos and places.',
   },
-  made: '{{years}} · made {{day}}',
+  made: '{{years}}\nMade on {{day}}',
   form: {
     style: 'Style',
     eachChild: 'Each child',
