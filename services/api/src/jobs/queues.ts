@@ -14,10 +14,7 @@ const LOCK_MS = 15_000;
 const STALL_CHECK_MS = 5_000;
 const FINISH_WITHIN_MS = 5_000;
 
-function openQueue(ctx: Context, name: string) {
-  return new Queue(name, { connection: ctx.database.queuePool }, createPostgresBackend);
-}
-type PostgresQueue = ReturnType<typeof openQueue>;
+type PostgresQueue = Pick<Queue, 'add' | 'close' | 'getJobCountByTypes' | 'upsertJobScheduler'>;
 
 const optionsFor = ({ attempts = 3 }: Job): JobsOptions => ({
   attempts,
@@ -93,12 +90,15 @@ export class JobQueues {
   }
 
   private queue(job: Job): PostgresQueue {
-    let queue = this.queues.get(job.name);
-    if (!queue) {
-      queue = openQueue(this.ctx, job.name);
-      queue.on('error', (error) => this.logQueueError(job, error));
-      this.queues.set(job.name, queue);
-    }
+    const open = this.queues.get(job.name);
+    if (open) return open;
+    const queue = new Queue(
+      job.name,
+      { connection: this.ctx.database.queuePool },
+      createPostgresBackend,
+    );
+    queue.on('error', (error) => this.logQueueError(job, error));
+    this.queues.set(job.name, queue);
     return queue;
   }
 
