@@ -120,7 +120,7 @@ const createStyles = ({ colours, radius, space, type }: Theme) =>
       alignItems: 'center',
       borderRadius: radius.md,
       borderWidth: 1.5,
-      borderColor: colours.line,
+      borderColor: colours.fieldEdge,
       backgroundColor: colours.raised,
     },
     focused: { borderColor: colours.accentBright },

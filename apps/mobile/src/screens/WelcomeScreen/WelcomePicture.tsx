@@ -2,7 +2,7 @@ import { SUBJECT_NAMES } from '@homeed/shared/subjects';
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Avatar } from '@/components/common/Avatar';
 import { IconTile } from '@/components/common/Icon';
 import { Column } from '@/components/common/Stack';
@@ -15,11 +15,16 @@ const EXAMPLES = [
   { subject: 'english', icon: 'mic', avatar: 'owl', tilt: '-1.5deg', shift: -4 },
 ] as const;
 
-/** Three moments, as the diary would sort them. */
+/** On a shorter screen the picture gives up two of its moments, to keep the buttons in view. */
+const ROOMY_HEIGHT = 760;
+
+/** Moments, as the diary would sort them. */
 export function WelcomePicture(): ReactElement {
   const { t } = useTranslation();
   const { subjects } = useTheme();
   const styles = useStyles(createStyles);
+  const { height } = useWindowDimensions();
+  const examples = height < ROOMY_HEIGHT ? EXAMPLES.slice(0, 1) : EXAMPLES;
   return (
     <LinearGradient
       colors={['#7656F5', '#5233C9']}
@@ -32,7 +37,7 @@ export function WelcomePicture(): ReactElement {
       <Text variant="strong" centred style={styles.name}>
         {t('common.appName')}
       </Text>
-      {EXAMPLES.map(({ subject, icon, avatar, tilt, shift }) => (
+      {examples.map(({ subject, icon, avatar, tilt, shift }) => (
         <View
           key={subject}
           aria-hidden

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/common/Stack';
 import { Text } from '@/components/common/Text';
 import { canChooseServer } from '@/device/serverAddress';
 import { useSessionStore } from '@/session/sessionStore';
+import { SPACE } from '@/theme/spacing';
 import { ServerSetting } from './ServerSetting';
 import { WelcomePicture } from './WelcomePicture';
 
@@ -22,7 +23,7 @@ export function WelcomeScreen(): ReactElement {
       {ended ? (
         <Notice message={t(`accounts.welcome.ended.${ended.reason}`)} />
       ) : (
-        <Column gap="sm">
+        <Column gap="sm" style={{ marginBottom: SPACE.sm }}>
           <Text role="heading" variant="display" centred>
             {t('accounts.welcome.headline')}
           </Text>
