@@ -22,14 +22,15 @@ model Lesson {
 }
 
 model LessonAttempt {
-  id        String   @id @db.Uuid
-  familyId  String   @db.Uuid
-  family    Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
-  version   Int
-  lessonId  String   @db.Uuid
-  startedAt DateTime @db.Timestamptz(3)
-  scorePct  Int
-  stars     Int
+  id         String   @id @db.Uuid
+  familyId   String   @db.Uuid
+  family     Family   @relation(fields: [familyId], references: [id], onDelete: Cascade)
+  version    Int
+  lessonId   String   @db.Uuid
+  startedAt  DateTime @db.Timestamptz(3)
+  scorePct   Int
+  stars      Int
+  scoreAfter Int?
 
   @@index([familyId, version])
 }

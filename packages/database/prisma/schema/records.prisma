@@ -92,16 +92,18 @@ model User {
 }
 
 model Child {
-  id            String  @id @db.Uuid
-  familyId      String  @db.Uuid
-  family        Family  @relation(fields: [familyId], references: [id], onDelete: Cascade)
-  version       Int
-  name          String
-  dateOfBirth   String
-  readingLevel  Level
-  avatar        String
-  adaptiveScore Int     @default(70)
-  pinHash       String?
+  id             String    @id @db.Uuid
+  familyId       String    @db.Uuid
+  family         Family    @relation(fields: [familyId], references: [id], onDelete: Cascade)
+  version        Int
+  name           String
+  dateOfBirth    String
+  readingLevel   Level
+  avatar         String
+  adaptiveScore  Int       @default(70)
+  pinHash        String?
+  pinTries       Int       @default(0)
+  pinLockedUntil DateTime? @db.Timestamptz(3)
 
   sessions Session[]
 

@@ -31,5 +31,7 @@ export const lessonAttemptSchema = z.object({
   startedAt: instantField,
   scorePct: z.number().int().min(0).max(100),
   stars: z.number().int().min(0).max(3),
+  /** The child's adaptive score once this was counted; null where there was nothing to answer. */
+  scoreAfter: z.number().int().min(0).max(100).nullable(),
 });
 export type LessonAttempt = z.infer<typeof lessonAttemptSchema>;
