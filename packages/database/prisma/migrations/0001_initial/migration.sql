@@ -528,6 +528,9 @@ CREATE INDEX "Moment_familyId_version_idx" ON "Moment"("familyId", "version");
 CREATE INDEX "Moment_familyId_capturedAt_idx" ON "Moment"("familyId", "capturedAt");
 
 -- CreateIndex
+CREATE INDEX "Moment_aiState_idx" ON "Moment"("aiState");
+
+-- CreateIndex
 CREATE INDEX "Place_familyId_version_idx" ON "Place"("familyId", "version");
 
 -- CreateIndex
