@@ -140,6 +140,7 @@ model Moment {
 
   @@index([familyId, version])
   @@index([familyId, capturedAt])
+  @@index([aiState])
 }
 
 model Place {
