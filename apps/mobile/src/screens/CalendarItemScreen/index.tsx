@@ -15,7 +15,7 @@ import {
 import { Screen } from '@/components/common/Screen';
 import { Column, Row } from '@/components/common/Stack';
 import { SubmitButton } from '@/components/common/SubmitButton';
-import { RecordEditor } from '@/components/planner/RecordEditor';
+import { RecordEditor } from '@/components/common/RecordEditor';
 import type { ScreenProps } from '@/navigation/types';
 import { FREQUENCIES, useItemForm } from './useItemForm';
 

@@ -5,7 +5,7 @@ import { Button } from '@/components/common/Button';
 import { FormChoice, FormDate, FormText } from '@/components/common/FormFields';
 import { Screen } from '@/components/common/Screen';
 import { SubmitButton } from '@/components/common/SubmitButton';
-import { RecordEditor } from '@/components/planner/RecordEditor';
+import { RecordEditor } from '@/components/common/RecordEditor';
 import { useParents } from '@/hooks/queries/family';
 import type { ScreenProps } from '@/navigation/types';
 import { useTaskForm } from './useTaskForm';

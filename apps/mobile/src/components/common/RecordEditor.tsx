@@ -25,7 +25,7 @@ export function RecordEditor<K extends Kind>({
   if (!id || opened) return children(opened);
   return (
     <Screen back="arrow">
-      <QueryView query={query} empty={<EmptyState icon="event-busy" title={goneTitle} />}>
+      <QueryView query={query} empty={<EmptyState icon="search-off" title={goneTitle} />}>
         {() => null}
       </QueryView>
     </Screen>
