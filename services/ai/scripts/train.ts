@@ -1,10 +1,9 @@
 // Rebuilds model/sorter.json.gz from data/. The same data always gives the same model.
 import { writeFileSync } from 'node:fs';
 import { gzipSync } from 'node:zlib';
-import { SURE_CONFIDENCE } from '@homeed/shared/records/moment';
 import { MODEL_FILE, type Ranker, type SortingModel } from '../src/sorting/model';
 import { indexOfMax, rank } from '../src/sorting/numbers';
-import { SURE_TOPIC } from '../src/sorting/tags';
+import { SURE_ODDS, SURE_TOPIC } from '../src/sorting/tags';
 import { fingerprintOf, readExamples } from './training/examples';
 import { fitExperts, isTerm, type Vectors } from './training/experts';
 import { readOutOfFold } from './training/folds';
@@ -39,13 +38,13 @@ for (const { text } of examples.filter((example) => !isTerm(example))) {
   vectors.set(text, await embed(text));
 }
 
-const heldOut = readOutOfFold(examples, vectors);
+const heldOut = await readOutOfFold(examples, vectors, embed);
 const subjectChoices = heldOut.map(({ subject }) => subject);
 const topicChoices = heldOut.flatMap(({ topic }) => topic ?? []);
 const model: SortingModel = {
   fingerprint: fingerprintOf(examples),
   experts: fitExperts(examples, vectors),
-  subjectRanker: fitAndReport('Subjects', subjectChoices, SURE_CONFIDENCE),
+  subjectRanker: fitAndReport('Subjects', subjectChoices, SURE_ODDS),
   topicRanker: fitAndReport('Topics', topicChoices, SURE_TOPIC),
 };
 const json = JSON.stringify(model, (_, value) => (value instanceof Map ? [...value] : value));

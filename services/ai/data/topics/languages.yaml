@@ -37,7 +37,8 @@ strands:
           le petit, une, avec, dans, pour, beaucoup, aujourd'hui, demain, hier, mercredi, jeudi, vendredi, samedi, dimanche, janvier, deux,
           trois, huit, neuf, dix, douze, trente, noir, blanc, poisson, oiseau, cheval, lapin, maison, ecole, chambre, jardin, piscine,
           vacances, manger, boire, jouer, faire, regarder, ecouter, finir, prendre, pouvoir, vouloir, devoir, quel, pourquoi, combien,
-          voila, d'accord, s'appelle, grand-mere, anniversaire, glace, chocolat chaud, en france, qu'est-ce, n'est, depuis, frenchy
+          voila, d'accord, s'appelle, grand-mere, anniversaire, glace, chocolat chaud, en france, qu'est-ce, n'est, depuis, frenchy, frensh,
+          frech, frence, frnch, frenh
         weak: >-
           france, le, la, les, brittany, croissant, baguette
         pairs:
@@ -69,7 +70,7 @@ strands:
           tiene, hay un, estoy, esta, los, las, el perro, una, por, para, pero, muy, mucho, hoy, manana, martes, miercoles, jueves, viernes,
           sabado, domingo, dos, tres, seis, siete, ocho, nueve, diez, veinte, blanco, naranja, caballo, casa, colegio, comida, comer, beber,
           vivir, jugar, hacer, querer, poder, gustar, ir a, voy, fui, donde, cuando, quien, familia, abuelo, cumpleanos, vacaciones, fiesta,
-          senor, hispanic, castellano
+          senor, hispanic, castellano, spannish, spanich, spainish, spansh, spanis
         weak: spain, el, dora, si
         pairs:
           prompt: Match each Spanish word to its meaning.
@@ -98,7 +99,7 @@ strands:
           goethe institut, nicos weg, sendung mit der maus, nein, sehr gut, entschuldigung, separable verb, ich wohne, ich spiele, ich esse,
           guten abend, wie alt, schule, meine mutter, mein vater, es gibt, wo ist, gern, ich komme aus, ich, du bist, wir, nicht, und, ist,
           das, ein, mein, kein, zwei, drei, vier, funf, sechs, sieben, acht, zehn, montag, freitag, blau, grun, gelb, schwarz, haus, essen,
-          trinken, spielen, gehen, machen, fahren, wohnen, konnen, mussen, mochten, gibt, geburtstag, ferien, word order two
+          trinken, spielen, gehen, machen, fahren, wohnen, konnen, mussen, mochten, gibt, geburtstag, ferien, word order two, germen, jerman
         weak: german, germany, oma, opa, austria
         pairs:
           prompt: Match each German word to its meaning.

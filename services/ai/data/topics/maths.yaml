@@ -29,10 +29,12 @@ strands:
             'Puzzles call for working systematically, spotting patterns and ruling out possibilities one step at a time.',
             Mathematical reasoning means explaining why something must be true and using known facts to reach new ones.
           ]
-        terms: word problem, sudoku, kakuro, kenken, magic square, logic puzzle, logic grid, brain teaser, nrich, ukmt, maths challenge, bar model,
-          tower of hanoi, countdown numbers, numbers round, rubik's cube, non-verbal reasoning, trial and improvement, two-step problem,
-          multi-step problem, number puzzle, murderous maths, rush hour, mastermind, nerdle, number pyramid, conjecture, counterexample,
-          rummikub, parallel maths, working systematically, always sometimes never, number riddle, maths puzzle, killer sudoku, open middle
+        terms: >-
+          word problem, sudoku, kakuro, kenken, magic square, logic puzzle, logic grid, brain teaser, nrich, ukmt, maths challenge, bar
+          model, tower of hanoi, countdown numbers, numbers round, rubik's cube, non-verbal reasoning, trial and improvement, two-step
+          problem, multi-step problem, number puzzle, murderous maths, rush hour, mastermind, nerdle, number pyramid, conjecture,
+          counterexample, rummikub, parallel maths, working systematically, always sometimes never, number riddle, maths puzzle, killer
+          sudoku, open middle, chess club, chess puzzles, checkmate
         weak: puzzle, logic, chess, reasoning, strategy, work out, proof
   - name: Number
     topics:

@@ -79,7 +79,8 @@ strands:
           quaker, denomination, catechism, rosary, altar, pulpit, lectern, sermon, harvest festival, pentecost, nicene creed, evangelism,
           liturgy, evensong, our father, hail mary, apostles creed, altar server, junior church, godly play, salvation army, orthodox
           church, church of england, fruits of the spirit, bread and wine, patron saint, christ, nun, font and altar, mass on sunday,
-          congregation, minister at, pastor, curate, deacon, parish, amen, grace before, creed, crucifix, pew
+          congregation, minister at, pastor, curate, deacon, parish, amen, grace before, creed, crucifix, pew, confession, confessional,
+          absolution, communion wafer, incense, vestments, chaplain, sunday service
         weak: >-
           church, cathedral, chapel, font, saint, hymn, mass, cross, trinity, stained glass, grace, candle
         pairs:

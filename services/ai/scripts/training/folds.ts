@@ -1,16 +1,17 @@
 import { SUBJECTS } from '@homeed/shared/subjects';
 import { createReader, topicCandidates } from '../../src/sorting/evidence';
+import type { Embed } from '../../src/sorting/sentenceVectors';
 import { phraseKey } from '../../src/sorting/words';
 import type { Example } from './examples';
 import { fitExperts, isTerm, type Vectors } from './experts';
 import { seededRandom } from './random';
+import { terseAndMisspelt } from './roughNotes';
 import type { Choice } from './ranker';
 
 const FOLDS = 5;
 const TERM_DROPOUT = 0.4;
 
 export interface HeldOutNote {
-  note: Example;
   subject: Choice;
   topic: Choice | null;
 }
@@ -33,24 +34,31 @@ function withTermDropout(examples: Example[], seed: number): Example[] {
 }
 
 /** The experts' evidence on each note, from experts trained without it. */
-export function readOutOfFold(examples: Example[], vectors: Vectors): HeldOutNote[] {
-  return Array.from({ length: FOLDS }).flatMap((_, fold) => {
+export async function readOutOfFold(
+  examples: Example[],
+  vectors: Vectors,
+  embed: Embed,
+): Promise<HeldOutNote[]> {
+  const results: HeldOutNote[] = [];
+  for (let fold = 0; fold < FOLDS; fold++) {
     const isHeldOut = ({ kind }: Example, i: number): boolean =>
       kind === 'note' && i % FOLDS === fold;
-    const seen = examples.filter((example, i) => !isHeldOut(example, i));
-    const experts = fitExperts(withTermDropout(seen, fold + 10), vectors);
+    const others = examples.filter((example, i) => !isHeldOut(example, i));
+    const seen = withTermDropout(others, fold + 10);
+    const experts = fitExperts(seen, vectors);
     const read = createReader(experts);
-    return examples.filter(isHeldOut).map((note) => {
-      const reading = read(note.text, vectors.get(note.text)!, note.notDone);
+    const heldOut = examples.filter(isHeldOut);
+    for (const note of [...heldOut, ...terseAndMisspelt(seen, heldOut, fold + 20)]) {
+      const reading = read(note.text, await embed(note.text), note.notDone);
       const subject = SUBJECTS[note.label];
       const topics = subject && topicCandidates(experts, reading, subject);
-      return {
-        note,
+      results.push({
         subject: { candidates: reading.evidence, acceptable: note.acceptable },
         topic: topics
           ? { candidates: topics.evidence, acceptable: [topics.own.indexOf(note.topic)] }
           : null,
-      };
-    });
-  });
+      });
+    }
+  }
+  return results;
 }

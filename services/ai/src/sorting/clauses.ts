@@ -15,10 +15,23 @@ const NOT_DONE = anyOf([
   'cancell?ed|(?:called|rained|snowed) off|(?:was|is|were) (?:off|shut|closed|ill|poorly|a no|a write.?off|a non.?starter|a washout|going nowhere|a lost cause|not happening)',
   '(?:meant|supposed|ment|suposed) to(?<=(?:^|was |were |d )\\w+ to)|should have been|(?:was|were) going to|had planned|plan was|planned (?:to do|on)',
   'never (?:got|happened|opened|made it|did)|gave up on|forgot (?:about|to do)|too (?:tired|wet|ill|poorly|cold|hot|windy) (?:for|to)',
-  'went out (?:of )?the window|(?:stayed|left) (?:shut|closed|in the)|untouched|unopened|fell through|no (?:interest in|time for|chance of|appetite for)',
+  'went out (?:of )?the window|(?:stayed|left) (?:shut|closed|in the)|can wait|sat out \\w+(?<! (?:in|on|side|with))|untouched|unopened|fell through|no (?:interest in|time for|chance of|appetite for)',
   '^(?:instead of|rather than)',
   '^(?:no|not|zero|missed) (?!idea|help|tears|fuss|one|sure|bad|only|just|quite|a |hands|stabil|arm)\\w+(?: \\w+){0,3}(?=[.,;:!]?$)',
 ]);
+
+const ERRAND = anyOf([
+  "^(?:remember to|remind me|don['’]?t forget|note to self|pay for|renew|cancel(?! down))",
+  '^(?:buy(?! one)|pick up(?! sticks)|order (?:a|more|new|some)|book (?:a|more|next))',
+  '^(?:i |we )?(?:need to|must) (?:buy|book|order|pay|ring|call|email|renew|cancel|pick up)',
+]);
+
+/** A parent's reminder ("pick up the violin") shows no learning, whatever it names. */
+export const withoutErrands = (text: string): string =>
+  text
+    .split(SENTENCE_BREAK)
+    .filter((sentence) => !ERRAND.test(sentence.trim()))
+    .join('\n');
 
 const clausesOf = (text: string): string[] => text.split(CLAUSE_BREAK).filter(Boolean);
 

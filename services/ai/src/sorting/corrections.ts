@@ -1,3 +1,4 @@
+import { SURE_CONFIDENCE } from '@homeed/shared/records/moment';
 import type { Subject } from '@homeed/shared/subjects';
 import type { Experts } from './model';
 import { sum } from './numbers';
@@ -6,17 +7,20 @@ import { isContentWord, withoutNames, wordsOf, type Word } from './words';
 
 const TAUGHT_CONFIDENCE = 0.85;
 const SIDELINED_CONFIDENCE = 0.6;
-const OWN_EVIDENCE_CONFIDENCE = 0.9;
 /** A word in at most this many training examples may be a family's own name for something. */
 const RARE_COUNT = 3;
 const COMMON_COUNT = 400;
 const MAX_WORDS_READ = 200;
+/** "On the way to Woodies" is not about Woodies. */
+const IN_PASSING = /\b(?:(?:way|car|bus|train|drive) to|before|after|back from|home from) \S+/gi;
 
 interface Lesson {
   subjects: Subject[];
   shared: Word[];
   /** The part of the corrected note that the new one repeats. */
   overlap: number;
+  /** Whether the corrected note was mostly a name that the new one uses too. */
+  byName: boolean;
 }
 
 /** Whom a child was with says nothing of the subject. */
@@ -53,7 +57,7 @@ function findLesson(
     const isAlike = overlap >= 0.5 && weigh(shared) / weigh(words) >= 0.25;
     // Newest first, so an older correction has to fit much better to win.
     if ((isAlike || (sharesName && overlap >= 0.15)) && (!best || overlap > best.overlap + 0.5)) {
-      best = { subjects, shared, overlap };
+      best = { subjects, shared, overlap, byName: sharesName && overlap >= 0.5 };
     }
   }
   return best;
@@ -68,21 +72,22 @@ export function applyCorrections(
 ): SortedTag[] {
   const lesson = findLesson(
     experts,
-    text,
+    text.replace(IN_PASSING, ''),
     corrections.map((taught) => ({ ...taught, text: withoutNames(taught.text, firstNames) })),
   );
   if (!lesson) return tags;
 
   const sharedStems = new Set(lesson.shared.map(({ stem }) => stem));
   const standing = tags.filter(
-    ({ subject, confidence, why = [] }) =>
-      confidence >= OWN_EVIDENCE_CONFIDENCE &&
+    ({ subject, confidence, topicId, why = [] }) =>
+      (confidence >= SURE_CONFIDENCE || topicId) &&
       !lesson.subjects.includes(subject) &&
       why.length > 0 &&
       !why.flatMap(wordsOf).some(({ stem }) => sharedStems.has(stem)),
   );
   const why = lesson.shared.slice(0, 3).map(({ written }) => written.slice(0, 80));
-  const confidence = standing.length > 0 ? SIDELINED_CONFIDENCE : TAUGHT_CONFIDENCE;
+  const isOutweighed = !lesson.byName && standing.some((tag) => tag.confidence >= SURE_CONFIDENCE);
+  const confidence = isOutweighed ? SIDELINED_CONFIDENCE : TAUGHT_CONFIDENCE;
   const taught = lesson.subjects.map(
     (subject): SortedTag =>
       tags.find((tag) => tag.subject === subject && tag.confidence >= confidence) ?? {
@@ -93,5 +98,8 @@ export function applyCorrections(
         why,
       },
   );
-  return [...standing, ...taught].sort((a, b) => b.confidence - a.confidence);
+  const kept = isOutweighed
+    ? standing
+    : standing.map((tag) => ({ ...tag, confidence: SIDELINED_CONFIDENCE }));
+  return [...kept, ...taught].sort((a, b) => b.confidence - a.confidence);
 }

@@ -42,6 +42,8 @@ function termEvidence(hits: TermHit[], fits: (sense: TermSense) => boolean): num
   const isStrong = (sense: TermSense): boolean => sense.strong && fits(sense);
   const phrases = sure.filter(({ words }) => words.length > 1);
   const respelt = hits.filter((hit) => !hit.covered && !isSure(hit));
+  // A long word has few neighbours, so a guess at it is seldom wrong.
+  const respeltLong = respelt.filter(({ key }) => key.length >= 7);
   const settings = sure.filter(({ setting }) => setting);
   const covered = hits.filter((hit) => hit.covered);
   return [
@@ -50,6 +52,7 @@ function termEvidence(hits: TermHit[], fits: (sense: TermSense) => boolean): num
     damped(supportFrom(sure, (sense) => !sense.strong && fits(sense))),
     damped(supportFrom(phrases, isStrong)),
     damped(supportFrom(respelt, fits)),
+    damped(supportFrom(respeltLong, isStrong)),
     damped(supportFrom(covered, fits)),
     damped(supportFrom(settings, fits)),
   ];

@@ -1,6 +1,6 @@
-import { MAX_TAGS, NO_EVIDENCE_CONFIDENCE } from '@homeed/shared/records/moment';
+import { MAX_TAGS } from '@homeed/shared/records/moment';
 import { SUBJECTS, type Subject } from '@homeed/shared/subjects';
-import { partsOf, piecesOf, splitByHappening } from './clauses';
+import { partsOf, piecesOf, splitByHappening, withoutErrands } from './clauses';
 import { applyCorrections } from './corrections';
 import { createReader, type Reading } from './evidence';
 import { NONE, readModel, type SortingModel } from './model';
@@ -13,12 +13,15 @@ import { isContentWord, quote, withoutNames } from './words';
 /** Together these bound the time that any text can take. */
 const MAX_PIECES = 24;
 const MAX_PARTS_TRIED = 3;
-const RIVAL_ODDS = 0.002;
-const OWN_EVIDENCE = 0.9;
+const RIVAL_ODDS = 0.02;
+const OWN_EVIDENCE = 0.85;
+/** A part of a note is read without its context, so its tag is never a sure one. */
+const FURTHER_TAG_ODDS = 0.8;
 const RELIABLE_TERM = 0.7;
 /** A note that only says what did not happen is never among the sure ones. */
 const NOT_DONE_CONFIDENCE = 0.5;
 const WEAKEST_GUESS = 0.35;
+const NOTHING_TO_GO_ON = 0.1;
 
 interface Verdict {
   reading: Reading;
@@ -36,15 +39,15 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
     const reading = read(text, await embed(text), notDone);
     const odds = rank(model.subjectRanker, reading.evidence);
     const best = indexOfMax(odds.slice(0, NONE));
-    const isEmpty = odds[NONE]! > Math.max(0.4, odds[best]!) || !reading.words.some(isContentWord);
-    const confidence = isEmpty || odds[best]! < 0.2 ? 0 : Math.max(WEAKEST_GUESS, odds[best]!);
+    const isEmpty = odds[NONE]! > 0.5 || !reading.words.some(isContentWord);
+    const confidence = isEmpty || odds[best]! < 0.15 ? 0 : Math.max(WEAKEST_GUESS, odds[best]!);
     return { reading, subject: SUBJECTS[best]!, odds, confidence };
   }
 
   async function judgeWhatHappened(text: string): Promise<Verdict> {
     const { done, notDone } = splitByHappening(text);
     const verdict = done ? await judge(done, notDone) : undefined;
-    if (verdict && (!notDone || verdict.confidence > WEAKEST_GUESS)) return verdict;
+    if (verdict && (!notDone || verdict.confidence > 0)) return verdict;
     const whole = await judge(text);
     return { ...whole, odds: [], confidence: Math.min(whole.confidence, NOT_DONE_CONFIDENCE) };
   }
@@ -89,21 +92,26 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
       (a, b) => support(b.subject) - support(a.subject) || b.confidence - a.confidence,
     ) as [Verdict, ...Verdict[]];
     if (top.confidence === 0) {
-      const confidence = NO_EVIDENCE_CONFIDENCE / 3;
+      const confidence = NOTHING_TO_GO_ON;
       return [{ subject: top.subject, confidence, topicId: null, topic: null, why: [] }];
     }
 
     const [first = top, ...others] = await judgeParts(top);
     return [first, ...others, ...rest.filter(standsAlone)]
       .filter(({ subject }, i, all) => all.findIndex((v) => v.subject === subject) === i)
-      .map(({ reading, subject, confidence }) =>
-        explainTag(model, reading, subject, Math.min(confidence, first.confidence)),
+      .map(({ reading, subject, confidence }, i) =>
+        explainTag(
+          model,
+          reading,
+          subject,
+          i === 0 ? confidence : Math.min(first.confidence, FURTHER_TAG_ODDS),
+        ),
       );
   }
 
   return {
     async sort(request) {
-      const text = withoutNames(request.text, request.firstNames);
+      const text = withoutErrands(withoutNames(request.text, request.firstNames));
       const tags = await sortText(text);
       const { done } = splitByHappening(text);
       return applyCorrections(model.experts, done, tags, request).slice(0, MAX_TAGS);

@@ -40,7 +40,7 @@ export function createSpeller({ spellings: counts, terms }: Experts): (word: Wor
     append(byOutline, `${plain[0]}${plain.length}`, plain);
   }
 
-  function guess(plain: string): string | undefined {
+  function guess(plain: string, mayBeName: boolean): string | undefined {
     const costs = new Map<string, number>();
     const letters = lettersOf(plain);
     for (const length of [plain.length - 1, plain.length, plain.length + 1]) {
@@ -52,7 +52,7 @@ export function createSpeller({ spellings: counts, terms }: Experts): (word: Wor
     }
     for (const known of bySound.get(soundOf(plain)) ?? []) {
       const edits = distance(plain, known);
-      if (edits <= plain.length / 3) costs.set(known, edits - 0.6);
+      if (edits <= plain.length / (mayBeName ? 4 : 3)) costs.set(known, edits - 0.6);
     }
     const cost = (known: string): number =>
       costs.get(known)! -
@@ -61,11 +61,21 @@ export function createSpeller({ spellings: counts, terms }: Experts): (word: Wor
     return [...costs.keys()].sort((a, b) => cost(a) - cost(b))[0];
   }
 
+  /** The examples hold misspellings too, so a rare known word may still be one. */
+  function termOneSlipFrom(plain: string): string | undefined {
+    if (plain.length < 8 || (counts.get(plain) ?? Infinity) > 2) return undefined;
+    return [plain.length - 1, plain.length, plain.length + 1]
+      .flatMap((length) => byOutline.get(`${plain[0]}${length}`) ?? [])
+      .find((known) => terms.has(stemOf(known)) && distance(plain, known) === 1);
+  }
+
   return (word) => {
     const { plain: typed, stem } = word;
     if (typed.length < SHORTEST_GUESS || typed.length > LONGEST_GUESS) return word;
-    if (stems.has(stem) || /\d/.test(typed)) return word;
-    const plain = guess(typed);
+    if (terms.has(stem) || /\d/.test(typed)) return word;
+    const plain = stems.has(stem)
+      ? termOneSlipFrom(typed)
+      : guess(typed, /^\p{Lu}/u.test(word.written));
     return plain ? { ...word, plain, stem: stemOf(plain), respelt: true } : word;
   };
 }

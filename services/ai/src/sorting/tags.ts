@@ -1,3 +1,4 @@
+import { SURE_CONFIDENCE } from '@homeed/shared/records/moment';
 import type { Subject } from '@homeed/shared/subjects';
 import { topicCandidates, type Reading } from './evidence';
 import type { TermHit } from './features';
@@ -8,8 +9,11 @@ import { isContentWord, quote } from './words';
 
 /** A wrong topic would be printed in a council's report, and no topic costs little. */
 export const SURE_TOPIC = 0.85;
+const LIKELY_ODDS = 0.6;
+/** Parents approve sure tags in bulk, so the ranker has to be surer than they claim. */
+export const SURE_ODDS = 0.92;
 const TELLING_TERM = 0.4;
-const TELLING_WORD_ODDS = 1;
+const TELLING_WORD_ODDS = 1.3;
 const MAX_REASONS = 4;
 const MAX_REASON_CHARACTERS = 80;
 
@@ -46,18 +50,25 @@ function topicFor(model: SortingModel, reading: Reading, subject: Subject): numb
   return isNamed && odds[best]! >= SURE_TOPIC ? own[best] : undefined;
 }
 
+/** Never 1, which is kept for a parent's own choice. */
+function confidenceFrom(odds: number): number {
+  const slope = (SURE_CONFIDENCE - LIKELY_ODDS) / (SURE_ODDS - LIKELY_ODDS);
+  const belowSure = Math.min(odds, LIKELY_ODDS + (odds - LIKELY_ODDS) * slope);
+  const aboveSure = 1 - ((1 - odds) * (1 - SURE_CONFIDENCE)) / (1 - SURE_ODDS);
+  return Math.min(0.99, Math.round(Math.max(belowSure, aboveSure) * 100) / 100);
+}
+
 export function explainTag(
   model: SortingModel,
   reading: Reading,
   subject: Subject,
-  confidence: number,
+  odds: number,
 ): SortedTag {
   const profile = model.experts.topics[topicFor(model, reading, subject) ?? -1];
-  const topic = profile?.id === 'general' || confidence < 0.6 ? undefined : profile;
+  const topic = profile?.id === 'general' || odds < LIKELY_ODDS ? undefined : profile;
   return {
     subject,
-    // Rounded down, so that a model never claims the certainty of a parent's own choice.
-    confidence: Math.min(0.99, Math.floor(confidence * 100) / 100),
+    confidence: confidenceFrom(odds),
     topicId: topic?.id ?? null,
     topic: topic?.name ?? null,
     why: reasonsFor(model.experts, reading, subject),

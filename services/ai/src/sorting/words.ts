@@ -28,9 +28,8 @@ const FUNCTION_WORDS = new Set(
   he hes him his she shes her they them their you your is are was were be been am has have had do
   did does done of to in on at by for from with about as into up out off over if when while which
   who what how why all some any very really just too also again today um er erm okay ok well like
-  got get go went can could would will ds dd not no now still bit lot lots after before`.split(
-    /\s+/,
-  ),
+  got get go went can could would will ds dd not no now still bit lot lots after before dont didnt couldnt
+  actually though`.split(/\s+/),
 );
 
 export const isContentWord = ({ plain }: Word): boolean => !FUNCTION_WORDS.has(plain);

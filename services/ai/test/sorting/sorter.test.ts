@@ -22,6 +22,7 @@ test.each([
   ['bus stop method, slowly', 'maths'],
   ['asked about the Kindertransport statue', 'history'],
   ['fotosinthesis diagram', 'science'],
+  ['badmington', 'pe'],
   ['multiplacation sheet', 'maths'],
   ['scales and arpeggios before lunch', 'music'],
   ['read the scales to the nearest 10 grams', 'maths'],
@@ -60,6 +61,7 @@ test.each([
   'Ada',
   'um so er',
   'ring the plumber',
+  'pick up the violin from the shop',
 ])('"%s" gives nothing to go on', async (note) => {
   const tags = await sort(note);
   expect(tags).toMatchObject([{ topicId: null, why: [] }]);
@@ -103,8 +105,17 @@ describe('corrections', () => {
     async (note) => expect(await sort(note, woodies)).toEqual(await sort(note)),
   );
 
-  test('clear evidence in the new note still comes first', async () => {
-    expect((await subjects('times tables in the car to Woodies', woodies))[0]).toBe('maths');
+  test('the name outranks what was done there, unless it is mentioned in passing', async () => {
+    expect(await subjects('Woodies, baked scones', woodies)).toEqual([
+      'citizenship',
+      'design_technology',
+    ]);
+    expect(await subjects('times tables in the car to Woodies', woodies)).toEqual(['maths']);
+  });
+
+  test('clear evidence outranks a retagged everyday word', async () => {
+    const corrections: Correction[] = [{ text: 'trampoline', subjects: ['pshe'] }];
+    expect((await subjects('long division by the trampoline', corrections))[0]).toBe('maths');
   });
 
   test('a retag overrules a known term, and the newest retag wins', async () => {
