@@ -105,7 +105,7 @@ strands:
           brightstorm, the explorer, wolf brother, girl of ink and stars, london eye mystery, demon headmaster, sheep-pig, owl who was
           afraid, firework maker's daughter, amber spyglass, his dark materials, lion the witch, prince caspian, philosopher's stone,
           chamber of secrets, azkaban, goblet of fire, deathly hallows, chocolate factory, danny the champion, esio trot, magic finger, the
-          witches, billionaire boy, demon dentist, tracy beaker, hetty feather, ballet shoes, little princess, five children and it, phantom
+          witches, billionaire boy, demon dentist, tracy beaker, hetty feather, little princess, five children and it, phantom
           tollbooth, wrinkle in time, little house on, coraline, graveyard book, mortal engines, lockwood, stormbreaker, enola holmes, robin
           stevens, good girl's guide, book thief, fault in our stars, twilight saga, six of crows, keeper of the lost, spiderwick,
           13-storey, investigators, cat kid, narwhal and jelly, unicorn academy, zoe's rescue, owl diaries, kitty and, dirty bertie, claude

@@ -30,7 +30,9 @@ strands:
           calming strategy, calm jar, worry monster, worry box, worry doll, huge bag of worries, ruby's worry, inside out, anger, angry
           feelings, temper, jealous, jealousy, disappointment, embarrassed, belly breathing, deep breaths, count to ten, interoception,
           sensory overload, used his words, used her words, frustration, emotional, how he felt, how she felt, how it felt, how i feel,
-          talked it through
+          talked it through, sulk, rage, furious, grumpy, panicky, panicked, jitters, butterflies in tummy, cool off, cooled down, calm
+          himself, calm herself, let it go, bottled up, open up, big emotions, self control, patience, impatient, guilty feeling, ashamed,
+          fears, nightmares
         weak: >-
           angry, sad, cross, upset, worried, worry, meltdown, frustrated, scared, calm, overwhelmed, tantrum, nervous, cried, tears
       - id: mental-health
@@ -75,7 +77,8 @@ strands:
           a day, eat the rainbow, junk food, sugary drinks, fizzy drinks, energy drinks, sugar swap, change4life, trying new foods, fussy
           eating, hydration, drinking water, sleep routine, bedtime routine, sleep hygiene, sleep diary, enough sleep, screen time, digital
           detox, screen free, habit tracker, sun safety, sun cream, sunscreen, sunburn, balanced lifestyle, self examination, blood
-          donation, organ donation, sleep matters, balanced diet, sugar in, wellness, screens before bed
+          donation, organ donation, sleep matters, balanced diet, sugar in, wellness, screens before bed, sugary, good for us, bad for us,
+          eating well, bedtime habits, late nights, wind down, treats and, healthy plate
         weak: >-
           healthy, unhealthy, sleep, diet, sugar, habit, health, bedtime, treats, screens
       - id: hygiene
@@ -123,7 +126,8 @@ strands:
           code, water safety, beach safety, beach flags, float to live, rip current, rnli, rail safety, level crossing, stranger danger,
           clever never goes, safe stranger, getting lost, got lost, personal safety, home safety, staying safe, keeping safe, crucial crew,
           junior citizen, hazard spotting, carbon monoxide alarm, knife crime, county lines, safely, dangerous, unsafe, what to do if, if he
-          got lost, our address, lifeguard flags, risky
+          got lost, our address, lifeguard flags, risky, stranger's car, crossing roads, look both ways, road sense, green cross, my number,
+          home address, matches and lighters, poisonous, lost in a shop, personal information, emergency number, fire escape
         weak: >-
           safety, safe, danger, hazard, risk, stranger, kerb, matches, lost, phone number
         pairs:
@@ -187,9 +191,11 @@ strands:
           filling, filled a bucket, empathy, manners, please and thank you, polite, cooperation, cooperate, teamwork, socialising, playdate,
           play date, sleepover, home ed meet, social meet, left out, joining in, compliment, honesty, telling the truth, squabble, active
           listening, friend trouble, argument with, kind to, unkindness, forgive, forgave, include others, included him, included her,
-          shared with, sorted it out, made up after, getting along, respectful
+          shared with, sorted it out, made up after, getting along, respectful, best friend, bestie, made it up, patch things up, owned up,
+          lied, honest, promise keeping, interrupting, kindly, thoughtful, considerate, sibling row, bickering, peacemaker, take it in
+          turns, hurt feelings, his turn, her turn
         weak: >-
-          friend, share, kind, argument, sorry, negotiate, comforted, included, trust, lying, meet up
+          friend, share, kind, argument, sorry, negotiate, comforted, included, trust, lying, meet up, row, turns
       - id: bullying
         name: bullying and peer pressure
         stages: [ks1, ks2, ks3, ks4]
@@ -289,7 +295,8 @@ strands:
           needs and wants, wants and needs, need or want, saving up, savings goal, saving jar, spend save give, gohenry, go henry, rooster
           money, hyperjar, starling kite, nimbl, bank account, debit card, bank card, pin number, cash machine, impulse buy, impulse buying,
           spending diary, spending habits, allowance, money management, managing money, money choices, money worries, moneysense, lifeskills
-          barclays, financial education, money mule, buyer's remorse, earning money, pester power, birthday money
+          barclays, financial education, money mule, buyer's remorse, earning money, pester power, birthday money, pocket money choices,
+          borrowing and saving, spend or save, worth the money, savings account, interest on savings, bills, household budget
         weak: >-
           pocket money, save, spend, budget, bank, afford, advert, scam, earn
       - id: careers
@@ -320,6 +327,7 @@ strands:
           set the table, shoelaces, shoe laces, tying laces, getting dressed, dressed himself, dressed herself, packed own bag, morning
           routine, visual timetable, time management, executive function, travel training, bus alone, home alone, own key, practical life,
           independence, living skills, on his own for the first, on her own for the first, responsible, independent, by bus alone, own
-          appointment, own packing, own alarm, own washing
+          appointment, own packing, own alarm, own washing, own laundry, own lunchbox, own bag, tie his laces, tie her laces, life admin,
+          own bedroom, by train alone, walked alone, stayed home alone
         weak: >-
           responsibility, routine, tidy, organise, laces, buttons, planner, bins, cleaning

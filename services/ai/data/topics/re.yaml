@@ -15,7 +15,9 @@ strands:
           revision, rve, rme, worldview, interfaith, multi faith, place of worship, holy book, sacred text, theology, truetube, my life my
           religion, monotheism, polytheism, abrahamic, baha'i, jain, zoroastrian, shinto, rastafari, faiths, different religions, different
           faiths, religious festival, religious symbols, places of worship, religious education workbook, re today, natre, faith trail,
-          belief system, comparative religion, taoism, confucianism, gods and goddesses, believers, divine, blessing, devotee
+          belief system, comparative religion, taoism, confucianism, gods and goddesses, believers, divine, blessing, devotee, worshipper,
+          offerings, goddess, almighty, creator god, sacred place, holy day, holy man, holy water, prayer beads, head covering, religious
+          dress, faith community, believes that, afterlife beliefs, vows, monastic, meditate, headscarf, skullcap
         weak: >-
           faith, belief, worship, sacred, holy, god, pray, prayer, rs, spiritual, believe, festival, celebrate
         pairs:

@@ -3,12 +3,13 @@ import { SUBJECTS, type Subject } from '@homeed/shared/subjects';
 import { partsOf, piecesOf, splitByHappening, withoutErrands } from './clauses';
 import { applyCorrections } from './corrections';
 import { createReader, type Reading } from './evidence';
+import { contentStems } from './features';
 import { NONE, readModel, type SortingModel } from './model';
 import { indexOfMax, rank, sum } from './numbers';
 import { loadEmbedder, type Embed } from './sentenceVectors';
 import { explainTag, pointsTo } from './tags';
 import type { SortedTag, Sorter } from './types';
-import { isContentWord, quote, withoutNames } from './words';
+import { quote, withoutNames } from './words';
 
 /** Together these bound the time that any text can take. */
 const MAX_PIECES = 24;
@@ -39,8 +40,10 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
     const reading = read(text, await embed(text), notDone);
     const odds = rank(model.subjectRanker, reading.evidence);
     const best = indexOfMax(odds.slice(0, NONE));
-    const isEmpty = odds[NONE]! > 0.5 || !reading.words.some(isContentWord);
-    const confidence = isEmpty || odds[best]! < 0.15 ? 0 : Math.max(WEAKEST_GUESS, odds[best]!);
+    const knowsAWord = contentStems(reading.words).some((stem) => model.experts.wordOdds.has(stem));
+    // With no known word there is only the look of the letters, which has to be convincing.
+    const isEmpty = odds[NONE]! > 0.5 || odds[best]! < (knowsAWord ? 0.15 : 0.7);
+    const confidence = isEmpty ? 0 : Math.max(WEAKEST_GUESS, odds[best]!);
     return { reading, subject: SUBJECTS[best]!, odds, confidence };
   }
 
