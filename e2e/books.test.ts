@@ -68,7 +68,8 @@ describeInBrowser(
       await phone.tap('Done');
       await phone.tap('Start Le Horla');
       await phone.tap('Finish Le Horla');
-      await phone.tap(/^Le Horla, Guy de Maupassant, \d/);
+      await phone.gone('Reading now');
+      await phone.tap('Le Horla Guy de Maupassant');
       await phone.tap(/^Date finished/);
       await phone.fill('Date finished', earlier);
       await phone.tap('Save');

@@ -21,6 +21,7 @@ export type IsbnReading = { isbn: string; problem?: never } | { isbn: null; prob
 const LABEL = /^(?:urn:)?isbn(?:[\s-]?1[03](?=[\s:]))?[\s:.#]*/i;
 // Web pages add invisible direction marks, and word processors turn hyphens into dashes.
 const INVISIBLE = /[\u00ad\u200b-\u200f\u202a-\u202e\u2060]/g;
+const WIDE_DIGIT = /[\uff10-\uff19]/g;
 const SPACING = /[\s\u2010-\u2015\u2212-]/g;
 /** The small barcode beside an ISBN adds two or five digits, usually a price. */
 const WITH_ADD_ON = /^(97[89]\d{10})(?:\d{2}|\d{5})$/;
@@ -57,7 +58,11 @@ function readTen(digits: string): IsbnReading {
 
 /** Reads an ISBN as typed, pasted or scanned, and gives its 13 digits or what is wrong. */
 export function readIsbn(text: string): IsbnReading {
-  const bare = text.replace(INVISIBLE, '').trim().replace(LABEL, '');
+  const bare = text
+    .replace(INVISIBLE, '')
+    .replace(WIDE_DIGIT, (digit) => digit.normalize('NFKC'))
+    .trim()
+    .replace(LABEL, '');
   const digits = bare.replace(SPACING, '').toUpperCase().replace(WITH_ADD_ON, '$1');
   if (!digits) return refused('empty');
   if (!/^(\d+|\d{9}X)$/.test(digits)) return refused('characters');

@@ -31,10 +31,7 @@ export function BookTile({
   const finished = finishedOn ? formatDay(finishedOn) : t('books.statuses.finished');
   return (
     <View style={{ width }}>
-      <Touchable
-        aria-label={[title, author, finishedOn && finished].filter(Boolean).join(', ')}
-        onPress={() => navigation.navigate('Book', { id: book.id })}
-      >
+      <Touchable onPress={() => navigation.navigate('Book', { id: book.id })}>
         <BookCover book={book} width={width} />
         <Text variant="label" numberOfLines={1} style={styles.title}>
           {title}

@@ -37,7 +37,7 @@ function PreviewLine({ line }: { line: Line }): ReactElement {
   const [title, detail] = isRemark
     ? [[t('books.import.row', { row: line.row }), line.title], [line.reason]]
     : [
-        [line.title || t('books.isbnLine', { isbn: line.isbn })],
+        [line.title || t('books.isbnLine', { isbn: line.isbn ?? '' })],
         [line.author, describeProgress(line)],
       ];
   return (

@@ -26,7 +26,7 @@ function AddedBook({ id }: { id: string }): ReactElement | null {
   const { data: book } = useRecord('books', id);
   return book ? (
     <Touchable
-      aria-label={book.title || t('books.isbnLine', { isbn: book.isbn })}
+      aria-label={book.title || t('books.isbnLine', { isbn: book.isbn ?? '' })}
       onPress={() => navigation.navigate('Book', { id })}
     >
       <BookCover book={book} width={60} />

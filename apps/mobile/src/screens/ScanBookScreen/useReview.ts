@@ -92,7 +92,6 @@ export function useReview(scan: ScanBook, scanned: string | null): Review {
   const sameIsbn = useRecords('books', { where: { isbn: name.isbn ?? [] } }).data ?? [];
   const sameTitle =
     useRecords('books', name.title ? { search: name.title, limit: 50 } : { limit: 0 }).data ?? [];
-  const logged = latestFor([...sameIsbn, ...sameTitle], name, childIds);
 
   const submission = useSubmit(form, async ({ childIds: chosen, status, ...book }) => {
     const log = await records.list(
@@ -113,6 +112,8 @@ export function useReview(scan: ScanBook, scanned: string | null): Review {
     scan.endReview();
   });
 
+  // The book being saved reaches the log just before the sheet closes.
+  const logged = submission.busy ? [] : latestFor([...sameIsbn, ...sameTitle], name, childIds);
   const allLogged =
     logged.length > 0 && logged.length === childIds.length && logged.every((book) => book.title);
   return { form, name, lookUp, logged, allLogged, submission };

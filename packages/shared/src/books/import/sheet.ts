@@ -26,6 +26,9 @@ const NOT_A_BOOK_LIST =
 const NOT_CSV =
   'That is not a CSV file. In your spreadsheet choose Save As or Download, then CSV, and import that.';
 
+/** Left round a list that was pasted from a chat. */
+const CODE_FENCE = /^```\w*$/;
+
 const COLUMNS: Column[] = [
   ...(['title', 'author', 'isbn13', 'isbn', 'status', 'finished', 'date'] as const),
   ...(['allDates', 'stars', 'comment', 'howRead', 'child'] as const),
@@ -72,7 +75,7 @@ export function readSheet(bytes: Uint8Array): { header: Header; rows: SheetRow[]
         );
       }
       if (row <= header.rowIndex + 1 || !raw.some((cell) => cell.trim())) return;
-      if (repeatsHeader(raw)) return;
+      if (repeatsHeader(raw) || CODE_FENCE.test(raw.join(''))) return;
       if (rows.push(toSheetRow(raw, row, header)) > MAX_IMPORT_ROWS) {
         throw new UnreadableList(
           'That file has over 20,000 rows. Split it into smaller files and import each.',

@@ -37,9 +37,15 @@ export function readStars(cell: string): number | null {
   return stars && stars <= MAX_STARS ? stars : null;
 }
 
+/** With all 13 digits still there. */
+const EXACT_EXPONENT = /^(9)[.,](\d{12})e\+?12$/i;
+
 /** A spreadsheet takes an ISBN for a number: it drops leading zeros, and may add ".0" or commas. */
 export function readIsbnCell(cell: string): string | null {
-  const digits = cell.replace(/\.0+$/, '').replace(/,(?=\d{3}\b)/g, '');
+  const digits = cell
+    .replace(EXACT_EXPONENT, '$1$2')
+    .replace(/[.,]0{1,2}$/, '')
+    .replace(/[.,'](?=\d{3}\b)/g, '');
   // Rounded from 9.78E+12, it can pass the check digit by luck.
   if (/^97[89]\d{3}0{7}$/.test(digits)) return null;
   return readIsbn(/^\d{8,9}$/.test(digits) ? digits.padStart(10, '0') : digits).isbn;
