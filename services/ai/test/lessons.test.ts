@@ -160,3 +160,25 @@ it('refuses a reply whose answer is not among its options', () => {
     ),
   ).toThrow('Step 1: Mark one option');
 });
+
+it.each([
+  ['area of a circle', 'maths', 'gcse'],
+  ['adding fractions', 'maths', 'ks3'],
+  ['3d shapes', 'maths', 'early'],
+  ['fractions', 'maths', 'pre_reader'],
+  ['French colours', 'languages', 'early'],
+] as const)(
+  'gives an outline for %s rather than a lesson on something else',
+  (topic, subject, level) => {
+    expect(builtInLesson(seeded(1), { topic, subject, level }).isOutline).toBe(true);
+  },
+);
+
+it('asks only the times table that was named', () => {
+  const { steps } = builtInLesson(seeded(1), {
+    topic: 'the 7 times table',
+    subject: 'maths',
+    level: 'developing',
+  });
+  expect(steps.slice(1).map(({ text }) => text.slice(0, 11))).toEqual(Array(5).fill('What is 7 ×'));
+});

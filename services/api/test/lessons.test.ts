@@ -106,12 +106,12 @@ it('drafts through the privacy gate, and not for a lapsed family', async () => {
   const family = await server.createFamily({ child: { name: 'Ada Lovelace' } });
   const body = {
     childId: family.child.id,
-    topic: 'adding for Ada Lovelace',
+    topic: 'adding, for Ada Lovelace',
     subject: 'maths',
     level: 'early',
   };
   expect(await family.api.call(draftLesson, { body })).toMatchObject({
-    title: 'Adding for Ada',
+    title: 'Adding, for Ada',
     isOutline: false,
   });
   await server.lapse(family);

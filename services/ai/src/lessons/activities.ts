@@ -10,7 +10,7 @@ export interface Skill {
   ranks: readonly [number, number];
   /** Read aloud before the questions. */
   teach: string;
-  make(dice: Dice, rank: number): LessonStep;
+  make(dice: Dice, rank: number, asked?: string): LessonStep;
 }
 
 export const say = (text: string): LessonStep => ({

@@ -19,10 +19,26 @@ const ANYTHING = /^((maths?|english|numbers?|words?|mixed|practice|revision|quiz
 const QUESTIONS = 5;
 const MOST_SKILLS = 3;
 
-function practise(dice: Dice, skills: Skill[], rank: number): LessonStep[] {
+const FILLER =
+  /\b(the|a|an|and|of|to|in|up|with|simple|basic|easy|long|short|column|mental|telling|finding|solving|using|practice|practising|numbers?|words?|past|rectangles?|amounts?|letter|writing|order|\d+)\b/g;
+
+/** Only if it accounts for the whole phrase: "area of a circle" is not the area of rectangles. */
+function covers({ topic }: Skill, phrase: string): boolean {
+  const rest = phrase.replace(new RegExp(`\\w*(?:${topic.source})\\w*`, 'g'), ' ');
+  return rest !== phrase && !/\w/.test(rest.replace(FILLER, ''));
+}
+
+/** A child may stretch one level, but a pre-reader needs pictures. */
+function skillsFor(skills: Skill[], asked: string, rank: number): Skill[] {
+  const reachable = skills.filter(({ ranks: [lowest] }) => lowest <= (rank === 0 ? 0 : rank + 1));
+  const phrases = asked.split(/,|&|\band\b/);
+  return reachable.filter((skill) => phrases.some((phrase) => covers(skill, phrase)));
+}
+
+function practise(dice: Dice, skills: Skill[], rank: number, asked: string): LessonStep[] {
   const each = Math.floor(QUESTIONS / skills.length);
   return skills.flatMap((skill) => {
-    const tries = Array.from({ length: each * 4 }, () => skill.make(dice, rank));
+    const tries = Array.from({ length: each * 4 }, () => skill.make(dice, rank, asked));
     const different = new Map(
       tries.map((step) => [`${step.text} ${[...step.answer].sort().join()}`, step]),
     );
@@ -51,8 +67,9 @@ export function builtInLesson(
         skills.filter(({ ranks: [lowest, highest] }) => lowest <= rank && rank <= highest),
         MOST_SKILLS,
       )
-    : skills.filter((skill) => skill.topic.test(asked)).slice(0, MOST_SKILLS);
-  if (chosen.length > 0) return { title, steps: practise(dice, chosen, rank), isOutline: false };
+    : skillsFor(skills, asked, rank).slice(0, MOST_SKILLS);
+  if (chosen.length > 0)
+    return { title, steps: practise(dice, chosen, rank, asked), isOutline: false };
   const known = findTopic(subject, asked);
   return {
     title,

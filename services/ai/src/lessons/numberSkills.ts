@@ -27,7 +27,7 @@ function pictured(
 
 export const NUMBER_SKILLS: Skill[] = [
   {
-    topic: /\bcount|how many|numbers? to\b/,
+    topic: /\bcount|how many|^numbers? to\b/,
     ranks: [0, 1],
     teach: 'Touch each one as you count. The last number you say tells you how many there are.',
     make(dice, rank) {
@@ -72,11 +72,10 @@ export const NUMBER_SKILLS: Skill[] = [
     topic: /multipl(y|ication)|times|tables?\b/,
     ranks: [2, 4],
     teach: 'Multiplying adds equal groups. 3 × 4 is three groups of four, which makes 12.',
-    make(dice, rank) {
-      const [a, b] = [
-        rank < 2 ? dice.pick([2, 5, 10]) : dice.between(3, rank < 4 ? 12 : 40),
-        dice.between(2, 12),
-      ];
+    make(dice, rank, asked = '') {
+      const table = /\b([2-9]|1[0-2]) times/.exec(asked)?.[1];
+      const usual = rank < 2 ? dice.pick([2, 5, 10]) : dice.between(3, rank < 4 ? 12 : 40);
+      const [a, b] = [table ? Number(table) : usual, dice.between(2, 12)];
       return numberChoice(dice, `What is ${a} × ${b}?`, a * b);
     },
   },

@@ -24,7 +24,7 @@ const RIGHT_TRIANGLES = [
 /** Shape, algebra and data. */
 export const REASONING_SKILLS: Skill[] = [
   {
-    topic: /\b(2d )?shapes?\b(?<!3d shapes?)|polygon/,
+    topic: /\b(2d |flat )?shapes?\b|polygon/,
     ranks: [0, 2],
     teach: 'We can tell flat shapes apart by their sides and corners.',
     make(dice, rank) {
@@ -79,7 +79,7 @@ export const REASONING_SKILLS: Skill[] = [
     },
   },
   {
-    topic: /pythagor|hypotenuse/,
+    topic: /pythagoras(.s?)?( ?theorem)?|hypotenuse/,
     ranks: [4, 5],
     teach:
       'In a right-angled triangle, the squares of the two shorter sides add up to the square of the longest.',
@@ -108,7 +108,7 @@ export const REASONING_SKILLS: Skill[] = [
     },
   },
   {
-    topic: /quadratic|factoris/,
+    topic: /quadratic(s? (equation|expression))?|factoris/,
     ranks: [5, 5],
     teach: 'To factorise x² + bx + c, find two numbers that add to b and multiply to c.',
     make(dice) {
@@ -123,7 +123,7 @@ export const REASONING_SKILLS: Skill[] = [
     },
   },
   {
-    topic: /^(?!.*(quadratic|simultaneous)).*(algebra|equation)/,
+    topic: /algebra|(linear )?equation/,
     ranks: [4, 5],
     teach: 'To solve an equation, do the same to both sides until x is on its own.',
     make(dice, rank) {

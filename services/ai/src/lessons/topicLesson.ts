@@ -13,14 +13,17 @@ function stemsOf(text: string): string[] {
     .map((word) => stemmer(word));
 }
 
-/** A topic whose name holds all the words asked for, or else one that has exactly them as a term. */
+/** A topic whose name, or else whose facts, hold all the words asked for. */
 export function findTopic(subject: Subject, asked: string): Topic | undefined {
   const stems = stemsOf(asked);
   if (stems.length === 0) return undefined;
   const topics = topicsOf(subject).filter(({ pairs, order }) => pairs ?? order);
+  const holdsAll = (text: string): boolean => stems.every((stem) => stemsOf(text).includes(stem));
   return (
-    topics.find(({ id, name }) => stems.every((stem) => stemsOf(`${id} ${name}`).includes(stem))) ??
-    topics.find(({ terms }) => terms.some((term) => stemsOf(term).join() === stems.join()))
+    topics.find(({ id, name }) => holdsAll(`${id} ${name}`)) ??
+    topics.find(({ pairs, order }) =>
+      holdsAll([pairs?.prompt, order?.prompt, order?.items].join(' ')),
+    )
   );
 }
 
