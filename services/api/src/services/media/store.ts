@@ -1,5 +1,6 @@
 import { createHash, randomUUID } from 'node:crypto';
-import { mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
+import { existsSync } from 'node:fs';
+import { copyFile, mkdir, readdir, readFile, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import type { Db, Media } from '@homeed/database/client';
 import { flushToDisk } from '@homeed/database/disk';
@@ -18,6 +19,7 @@ export interface StoredMedia extends Media {
 }
 
 const ABANDONED_AFTER_MS = 3_600_000;
+const UNNAMED_FOR_MS = 86_400_000;
 
 export const sha256Of = (bytes: Uint8Array): string =>
   createHash('sha256').update(bytes).digest('hex');
@@ -51,11 +53,7 @@ export class MediaStore {
         const row = await tx.media.create({
           data: { key, familyId, sha256, size: bytes.length, ...description },
         });
-        if (await mkdir(dirname(path), { recursive: true, mode: 0o700 })) {
-          await flushToDisk(this.folder);
-        }
-        await rename(draft, path);
-        await flushToDisk(dirname(path));
+        await this.moveIntoPlace(draft, path);
         return { ...row, path };
       });
     } finally {
@@ -100,7 +98,47 @@ export class MediaStore {
     }
   }
 
-  private pathOf(familyId: string, key: string): string {
+  /**
+   * Removes files that have had no row for a day, and returns how many. The folders of families
+   * that this database does not know are left, since it may be the wrong database.
+   */
+  async removeUnnamed(now = Date.now()): Promise<number> {
+    let removed = 0;
+    for (const { id } of await this.db.family.findMany({ select: { id: true } })) {
+      if (!existsSync(join(this.folder, id))) continue;
+      const names = await readdir(join(this.folder, id));
+      const named = new Set((await this.list(id)).map(({ key }) => key));
+      for (const name of names.filter((key) => !named.has(key))) {
+        const stats = await stat(this.pathOf(id, name)).catch(() => null);
+        if (!stats?.isFile() || now - stats.mtimeMs < UNNAMED_FOR_MS) continue;
+        await rm(this.pathOf(id, name), { force: true });
+        removed++;
+      }
+    }
+    return removed;
+  }
+
+  /** Puts a backup's copy of a file in place. It touches no row, so it suits a transaction. */
+  async putBack(familyId: string, key: string, source: string): Promise<void> {
+    const draft = join(this.incoming, randomUUID());
+    await mkdir(this.incoming, { recursive: true, mode: 0o700 });
+    try {
+      await copyFile(source, draft);
+      await flushToDisk(draft);
+      await this.moveIntoPlace(draft, this.pathOf(familyId, key));
+    } finally {
+      await rm(draft, { force: true });
+    }
+  }
+
+  pathOf(familyId: string, key: string): string {
     return join(this.folder, familyId, key);
+  }
+
+  private async moveIntoPlace(draft: string, path: string): Promise<void> {
+    if (await mkdir(dirname(path), { recursive: true, mode: 0o700 }))
+      await flushToDisk(this.folder);
+    await rename(draft, path);
+    await flushToDisk(dirname(path));
   }
 }
