@@ -1,7 +1,9 @@
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { fileURLToPath } from 'node:url';
 import { jest } from '@jest/globals';
 import { DatabaseInUseError } from '../src/folderLock';
 import { openDatabase, type Database } from '../src/open';
@@ -67,3 +69,19 @@ it('opens a folder only once at a time, and finds its rows again', async () => {
   database = await openDatabase(location);
   expect(await database.db.family.count({ where: { id } })).toBe(1);
 });
+
+(process.platform === 'linux' ? it : it.skip)(
+  'exits with the cause when its log cannot be written, and recovers at the next start',
+  async () => {
+    await database.close();
+    const script = fileURLToPath(new URL('./unwritableLog.ts', import.meta.url));
+    const run = spawnSync(process.execPath, ['--import', 'tsx', script, location.folder], {
+      encoding: 'utf8',
+      timeout: 80_000,
+    });
+    database = await openDatabase(location);
+    expect(run.status).toBe(1);
+    expect(run.stderr).toContain('Check that its disk has space');
+    expect(await database.db.rateLimit.findMany()).toMatchObject([{ key: 'saved' }]);
+  },
+);
