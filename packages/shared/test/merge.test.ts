@@ -73,3 +73,34 @@ test('the same children in another order change nothing', () => {
   const before = moment({ approved: true, aiState: 'done' });
   expect(applyChange('moments', before, { fields: { childIds: [byron, ada] } })).toEqual(before);
 });
+
+describe('retagging a draft', () => {
+  const tags = (...subjects) => subjects.map((subject) => ({ subject, confidence: 0.9 }));
+  const draft = moment({
+    narrative: 'Ada baked. This links to Maths and Science.',
+    accountLength: 10,
+    narrativeBy: 'ai',
+    aiState: 'done',
+    subjects: tags('maths', 'science'),
+  });
+  const edit = (record, fields, shown = record) =>
+    applyChange('moments', record, describeChange('moments', shown, fields));
+
+  test.each([[['history', 'science']], [['maths']]])(
+    'to %j drops the curriculum sentences, and can be approved then or later',
+    (subjects) => {
+      const fields = { subjects: tags(...subjects) };
+      const approved = { narrative: 'Ada baked.', narrativeBy: 'ai', approved: true };
+      expect(edit(edit(draft, fields), { approved: true })).toMatchObject(approved);
+      expect(edit(draft, { ...fields, approved: true })).toMatchObject(approved);
+    },
+  );
+
+  test('keeps them when a subject is only added, and never cuts a parent’s wording', () => {
+    expect(edit(draft, { subjects: tags('maths', 'science', 'pe') }).narrative).toBe(
+      draft.narrative,
+    );
+    const reworded = edit(draft, { narrative: 'Ada baked a loaf, which is Maths.' });
+    expect(edit(reworded, { subjects: tags('pe') }).narrative).toBe(reworded.narrative);
+  });
+});

@@ -1,6 +1,7 @@
 import { momentEndpoints } from '@homeed/shared/api/moments';
 import { copyForChild } from '@homeed/shared/moments/split';
 import type { Moment, SubjectTag } from '@homeed/shared/records/moment';
+import { outdatesLink } from '@homeed/shared/sync/momentEdits';
 import { isLapsed } from '@/api/errors';
 import { showError, showToast } from '@/components/common/toast';
 import { haptics } from '@/device/haptics';
@@ -58,7 +59,7 @@ export function useMomentActions(): MomentActions {
     sync.nudge();
   }
 
-  /** The draft's curriculum sentences were written for another subject. Offline they stay as they are. */
+  /** Asks for curriculum sentences on the new subject. Offline the draft goes without. */
   async function relink(moment: Moment): Promise<void> {
     await sync.flush();
     if ((await records.get('moments', moment.id))?.approved === false) await requestWriteUp(moment);
@@ -86,8 +87,7 @@ export function useMomentActions(): MomentActions {
       haptics.tap();
       await records.update('moments', moment.id, { subjects }, moment);
       const isDraft = moment.narrativeBy === 'ai' && moment.aiState === 'done' && !moment.approved;
-      const changed =
-        subjects[0]?.subject !== moment.subjects[0]?.subject || !moment.subjects[0]?.topic;
+      const changed = outdatesLink(moment, subjects) || !moment.subjects[0]?.topic;
       if (isDraft && changed && subjects.length > 0) void relink(moment).catch(() => undefined);
     }),
     retryWriteUp: guarded(requestWriteUp),

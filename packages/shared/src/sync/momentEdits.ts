@@ -1,4 +1,4 @@
-import type { Moment } from '../records/moment';
+import { accountOf, type Moment, type SubjectTag } from '../records/moment';
 import type { Change } from './kindSpec';
 import { sameMembers } from './values';
 
@@ -52,6 +52,23 @@ function takeNarrative(before: Moment, { fields, seen }: Change<Moment>): Partia
   };
 }
 
+/** Whether a draft's curriculum sentences were written for a subject that no longer applies. */
+export function outdatesLink(before: Moment, subjects: SubjectTag[]): boolean {
+  const [main] = before.subjects;
+  const isKept = ({ subject }: SubjectTag): boolean =>
+    subjects.some((tag) => tag.subject === subject);
+  return (
+    before.narrativeBy === 'ai' &&
+    (main?.subject !== subjects[0]?.subject || !before.subjects.every(isKept))
+  );
+}
+
+/** Only what happened stays, so the words never contradict the subjects, even offline. */
+function dropLink(before: Moment): Partial<Moment> {
+  const account = accountOf(before);
+  return account ? { narrative: account, accountLength: account.length } : {};
+}
+
 /** Whether the words on the moment are other than those that the parent approved. */
 function approvesUnseenWords(before: Moment, { fields, seen }: Change<Moment>): boolean {
   if (!fields.approved || fields.narrative !== undefined || !seen) return false;
@@ -70,6 +87,10 @@ export function afterMomentEdit(
   return {
     ...(approvesUnseenWords(before, change) && { approved: before.approved }),
     ...(writesItThemselves && { aiState: 'done' }),
+    ...(fields.subjects &&
+      fields.narrative === undefined &&
+      outdatesLink(before, fields.subjects) &&
+      dropLink(before)),
     ...(sourceChanged(before, merged) && redoWriteUp(before, merged, fields)),
     ...(fields.narrative !== undefined && takeNarrative(before, change)),
     ...(fields.subjects && { subjectsBy: fields.subjects.length > 0 ? 'parent' : null }),
