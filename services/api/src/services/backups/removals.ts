@@ -56,6 +56,7 @@ export async function shareRemovals(dataDir: string, shelf: string): Promise<voi
   }
 }
 
+/** Queued at each removal. The timer catches up after the backup folder has been out of reach. */
 export const shareRemovalsJob = defineJob({
   name: 'share-removals',
   everyMs: 60_000,
