@@ -6,7 +6,8 @@ const AUTHOR_KEY = /\/OL(\d{1,9})A$/;
 const MOST_AUTHORS = 3;
 
 const listOf = (value: unknown): unknown[] => (Array.isArray(value) ? value : []);
-const authorId = (key: unknown): number => Number(AUTHOR_KEY.exec(String(key))?.[1] ?? 0);
+const textOf = (value: unknown): string => (typeof value === 'string' ? value : '');
+const authorId = (key: unknown): number => Number(AUTHOR_KEY.exec(textOf(key))?.[1] ?? 0);
 
 function parseRecord(json: string): Record<string, unknown> | null {
   try {
@@ -34,7 +35,7 @@ function readLine(line: string): Entry {
   const isbns = [...listOf(record.isbn_13), ...listOf(record.isbn_10)];
   return editionsOf(
     // Cataloguers add remarks, as in "0140449337 (pbk.)".
-    isbns.map((text) => readIsbn(String(text).split(/[(:]/)[0] ?? '').isbn),
+    isbns.map((text) => readIsbn(textOf(text).split(/[(:]/)[0] ?? '').isbn),
     {
       title:
         title && record.title_prefix ? asTitle(`${asTitle(record.title_prefix)} ${title}`) : title,
