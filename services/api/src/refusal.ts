@@ -26,4 +26,7 @@ export const forbidden = (message: string, code = 'forbidden'): Refusal =>
 export const conflict = (message: string, code = 'conflict'): Refusal =>
   new Refusal(409, code, message);
 
+export const diskFull = (): Refusal =>
+  new Refusal(507, 'disk_full', 'The server has run out of space. Try again later.');
+
 export const tooLarge = (message: string): Refusal => new Refusal(413, 'too_large', message);

@@ -1,6 +1,6 @@
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../log';
-import { Refusal } from '../refusal';
+import { diskFull, Refusal } from '../refusal';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
 const DATABASE_DOWN =
@@ -27,9 +27,7 @@ export function toRefusal(error: unknown): Refusal {
     return new Refusal(status, 'invalid', 'That part of the file cannot be sent.');
   }
   const codes = codesIn(error);
-  if (codes.some((code) => DISK_FULL.test(code))) {
-    return new Refusal(507, 'disk_full', 'The server has run out of space. Try again later.');
-  }
+  if (codes.some((code) => DISK_FULL.test(code))) return diskFull();
   if (
     codes.some((code) => DATABASE_DOWN.test(code)) ||
     CONNECTION_LOST.test((error as Partial<Error> | null)?.message ?? '')

@@ -13,6 +13,7 @@ export interface EnqueueOptions {
 const LOCK_MS = 15_000;
 const STALL_CHECK_MS = 5_000;
 const FINISH_WITHIN_MS = 5_000;
+const ASK_AGAIN_MS = 1_000;
 
 type PostgresQueue = Pick<Queue, 'add' | 'close' | 'getJobCountByTypes' | 'upsertJobScheduler'>;
 
@@ -22,6 +23,20 @@ const optionsFor = ({ attempts = 3 }: Job): JobsOptions => ({
   removeOnComplete: true,
   removeOnFail: true,
 });
+
+/**
+ * When asking for a job fails, as on a full disk, BullMQ asks again at once. The embedded database
+ * answers without yielding, so no request would ever be heard again.
+ */
+function pauseAfterFailures(worker: object): void {
+  const internals = worker as { moveToActive(...args: unknown[]): Promise<unknown> };
+  const takeJob = internals.moveToActive.bind(worker);
+  internals.moveToActive = (...args) =>
+    takeJob(...args).catch(async (error: unknown) => {
+      await delay(ASK_AGAIN_MS);
+      throw error;
+    });
+}
 
 /** One BullMQ queue for each kind of job. */
 export class JobQueues {
@@ -59,6 +74,7 @@ export class JobQueues {
       },
       createPostgresBackend,
     );
+    pauseAfterFailures(worker);
     worker.on('error', (error) => this.logQueueError(job, error));
     this.workers.push(worker);
     await worker.waitUntilReady();

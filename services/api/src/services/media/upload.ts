@@ -1,13 +1,23 @@
-import { readFile } from 'node:fs/promises';
+import { mkdir, readFile, statfs } from 'node:fs/promises';
 import { isUniqueViolation } from '@homeed/database/client';
 import { fileTypeFromBuffer } from 'file-type';
 import type { Context } from '../../context';
-import { conflict, invalid, notFound } from '../../refusal';
+import { conflict, diskFull, invalid, notFound } from '../../refusal';
 import type { ParentCaller } from '../accounts/sessions';
 import { requireNotLapsed } from '../lapse';
 import { UPLOAD_TYPES } from './formats';
 import { preparePhoto } from './photo';
 import { sha256Of, type MediaContent } from './store';
+
+/** Uploads leave this much free, since on a disk with none the database may fail even to read. */
+const RESERVED_BYTES = 64_000_000;
+
+async function requireRoom(folder: string, size: number): Promise<void> {
+  await mkdir(folder, { recursive: true, mode: 0o700 });
+  const { bavail, bsize, blocks } = await statfs(folder);
+  // Some network file systems report no size at all.
+  if (blocks > 0 && bavail * bsize - size < RESERVED_BYTES) throw diskFull();
+}
 
 /** Goes by the bytes alone, never by a name or a header. */
 async function inspect(bytes: Buffer): Promise<MediaContent> {
@@ -50,6 +60,7 @@ export async function receiveUpload(
   if (await isStored(ctx, familyId, key, bytes)) return;
   requireNotLapsed(family, queuedAt);
   const content = await inspect(bytes);
+  await requireRoom(ctx.media.folder, content.bytes.length);
   try {
     await ctx.media.save(familyId, key, { ...content, sha256: sha256Of(bytes) });
   } catch (error) {
