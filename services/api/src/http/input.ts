@@ -1,4 +1,3 @@
-import { promisify } from 'node:util';
 import type { Endpoint } from '@homeed/shared/api/endpoint';
 import express, { type Request, type RequestHandler, type Response } from 'express';
 import type { z } from 'zod';
@@ -44,11 +43,18 @@ async function read(
 ): Promise<unknown> {
   const overLimit = (): Refusal =>
     tooLarge(`That is too large to send. The most is ${describeSize(limit)}.`);
-  // The parser would first read all that is sent.
+  // The parser would first read all that is sent, so both the stated and the real length are watched.
   if (Number(req.get('content-length')) > limit) throw overLimit();
   try {
-    await promisify<Request, Response, void>(parser)(req, res);
+    await new Promise<void>((resolve, reject) => {
+      let received = 0;
+      parser(req, res, (error?: unknown) => (error ? reject(error) : resolve()));
+      req.on('data', ({ length }: Buffer) => {
+        if (received <= limit && (received += length) > limit) reject(overLimit());
+      });
+    });
   } catch (error) {
+    if (error instanceof Refusal) throw error;
     const { type } = error as { type?: string };
     if (type === 'entity.too.large') throw overLimit();
     throw type === 'entity.parse.failed'
