@@ -1,5 +1,6 @@
-import sharp, { type Metadata } from 'sharp';
+import sharp from 'sharp';
 import { invalid, Refusal, tooLarge } from '../../refusal';
+import { isBareJpeg } from './bareJpeg';
 import type { MediaContent } from './store';
 
 /** 2 MB, whichever way a caller counts it. */
@@ -10,17 +11,13 @@ const LONGEST_SIDE = 2560;
 // Each photo is read once, so a cache would only hold memory.
 sharp.cache(false);
 
-const hasMetadata = ({ exif, xmp, iptc, comments, orientation = 1 }: Metadata): boolean =>
-  Boolean(exif ?? xmp ?? iptc ?? comments?.length) || orientation !== 1;
-
 async function clean(bytes: Buffer, contentType: string): Promise<MediaContent> {
-  const metadata = await sharp(bytes, { limitInputPixels: false }).metadata();
-  const { width, height } = metadata;
+  const { width, height } = await sharp(bytes, { limitInputPixels: false }).metadata();
   if (width * height > MAX_MEGAPIXELS * 1e6) {
     throw tooLarge(`A photo can be at most ${MAX_MEGAPIXELS} megapixels.`);
   }
   const photo = sharp(bytes, { failOn: 'error' });
-  if (!hasMetadata(metadata)) {
+  if (isBareJpeg(bytes)) {
     // Decoded only to prove that it is whole; encoding it again would cost quality.
     await photo.resize(16, 16, { fit: 'fill' }).raw().toBuffer();
     return { bytes, contentType, width, height };
