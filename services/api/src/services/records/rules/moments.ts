@@ -1,3 +1,4 @@
+import { placeAt, spotOf } from '@homeed/shared/moments/places';
 import { needsSubject, type Moment } from '@homeed/shared/records/moment';
 import { sourceChanged } from '@homeed/shared/sync/momentEdits';
 import { invalid } from '../../../refusal';
@@ -7,13 +8,17 @@ import type { RecordRules } from '../recordRules';
 const WRITE_UP_SOURCES = ['text', 'transcript', 'childIds', 'mediaKey', 'narrative'];
 
 export const momentRules: RecordRules<'moments'> = {
-  beforeSave({ next, change: { fields } }) {
+  async beforeSave({ records, current, next, change: { fields } }) {
     if (new Set(next.subjects.map(({ subject }) => subject)).size < next.subjects.length) {
       throw invalid('A moment can have each subject only once.');
     }
     if (fields.approved && next.approved && needsSubject(next)) {
       throw invalid('Choose a subject before approving this moment.', 'needs_subject');
     }
+    // Only as the location first arrives, so that a name which a parent clears stays cleared.
+    const spot = next.placeName === null && !(current && spotOf(current)) ? spotOf(next) : null;
+    const place = spot && placeAt(spot, await records.list('places'));
+    return place ? { placeName: place.name } : {};
   },
 
   afterSave({ records, current, next }) {
