@@ -2,6 +2,7 @@ import { isFamilyName } from '@homeed/shared/api/family';
 import type { Context } from '../../context';
 import { defineJob } from '../../jobs/job';
 import { invalid, notFound } from '../../refusal';
+import { shareRemovalsJob } from '../backups/removals';
 import { changeRecords } from '../records/changeRecords';
 import { forgetMail } from './forgetMail';
 import { noteRemoval, removedIds } from './removals';
@@ -47,6 +48,7 @@ export async function closeFamily(
   await ctx.db.family.update({ where: { id: familyId }, data: { deletedAt: new Date() } });
   await noteRemoval(ctx.config.dataDir, 'families', familyId);
   await ctx.jobs.add(purgeJob, undefined);
+  await ctx.jobs.add(shareRemovalsJob, undefined);
 }
 
 /** What the partner logged stays in the family's record. */
@@ -55,4 +57,5 @@ export async function dismissPartner(ctx: Context, familyId: string): Promise<vo
   if (!partner) throw notFound('partner');
   await noteRemoval(ctx.config.dataDir, 'partners', partner.id);
   await changeRecords(ctx, familyId, (records) => records.remove('users', partner.id));
+  await ctx.jobs.add(shareRemovalsJob, undefined);
 }
