@@ -9,20 +9,32 @@ export interface Connection extends Sql {
   close(): Promise<void>;
 }
 
+async function settled(...work: Promise<unknown>[]): Promise<void> {
+  await Promise.allSettled(work);
+}
+
 /** Another browser tab has the database open. */
 export class DatabaseInUseError extends Error {}
 
-/** Takes work one piece at a time, so a read never sees half of a transaction. */
+/**
+ * Takes writes one at a time, so a read never sees half of a transaction. Reads asked for between
+ * two writes go to SQLite together, and so see the same data.
+ */
 export class Database implements Sql {
   private readonly connection: Connection;
-  private tail: Promise<unknown> = Promise.resolve();
+  private lastWrite: Promise<unknown> = Promise.resolve();
+  private tail: Promise<void> = Promise.resolve();
 
   constructor(connection: Connection) {
     this.connection = connection;
   }
 
   run<Row = never>(statement: string, values?: SqlValue[]): Promise<Row[]> {
-    return this.inTurn(() => this.connection.run<Row>(statement, values));
+    const work = (): Promise<Row[]> => this.connection.run<Row>(statement, values);
+    if (!statement.startsWith('SELECT')) return this.inTurn(work);
+    const result = this.lastWrite.then(work);
+    this.tail = settled(this.tail, result);
+    return result;
   }
 
   transaction<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
@@ -46,7 +58,7 @@ export class Database implements Sql {
 
   private inTurn<T>(work: () => Promise<T>): Promise<T> {
     const result = this.tail.then(work);
-    this.tail = result.catch(() => undefined);
+    this.lastWrite = this.tail = settled(result);
     return result;
   }
 }

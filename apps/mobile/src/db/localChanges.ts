@@ -25,12 +25,18 @@ export interface Save {
   mustExist?: boolean;
 }
 
-async function queuePut(sql: Sql, kind: Kind, record: AnyRecord, change: AnyChange): Promise<void> {
+async function queuePut(
+  sql: Sql,
+  kind: Kind,
+  record: AnyRecord,
+  change: AnyChange,
+): Promise<AnyRecord> {
   const target = { kind, recordId: record.id, baseVersion: record.version };
   const key = mediaKeyOf(kind, change.fields);
   if (key) await enqueue(sql, { ...target, action: 'upload', payload: { key } });
   await enqueue(sql, { ...target, action: 'put', payload: change });
-  await writeConfirmed(sql, kind, [record]);
+  const [shown] = await writeConfirmed(sql, kind, [record]);
+  return shown as AnyRecord;
 }
 
 function editOf(kind: Kind, shown: AnyRecord, fields: AnyFields): AnyChange {
@@ -40,16 +46,25 @@ function editOf(kind: Kind, shown: AnyRecord, fields: AnyFields): AnyChange {
   return describeChange(kind, shown, changed);
 }
 
-/** Writes one parent's save and queues it. Call inside a transaction. */
-export async function saveLocally(sql: Sql, kind: Kind, author: Author, save: Save): Promise<void> {
+/** Writes one parent's save, queues it and gives the record as it now shows. Call inside a transaction. */
+export async function saveLocally(
+  sql: Sql,
+  kind: Kind,
+  author: Author,
+  save: Save,
+): Promise<AnyRecord> {
   const fields: AnyFields = writableSchemas[kind].parse(save.fields);
-  const held = (await readHeld(sql, kind, [save.id])).get(save.id);
+  const [found, deleted] = await Promise.all([
+    readHeld(sql, kind, [save.id]),
+    idsIn(sql, 'tombstones', kind, [save.id]),
+  ]);
+  const held = found.get(save.id);
   if (held) {
     const change = editOf(kind, save.shown ?? held.shown, fields);
-    if (Object.keys(change.fields).length > 0) await queuePut(sql, kind, held.confirmed, change);
-    return;
+    const isChanged = Object.keys(change.fields).length > 0;
+    return isChanged ? queuePut(sql, kind, held.confirmed, change) : held.shown;
   }
-  if (save.mustExist || (await idsIn(sql, 'tombstones', kind, [save.id])).size > 0) {
+  if (save.mustExist || deleted.size > 0) {
     throw new Error(`That ${specOf(kind).noun} has been deleted.`);
   }
   const record = newRecord(kind, save.id, author, fields);
@@ -57,7 +72,7 @@ export async function saveLocally(sql: Sql, kind: Kind, author: Author, save: Sa
   // parent may be making the same record, such as a child's report profile.
   const defaults = writableSchemas[kind].parse(specOf(kind).defaults?.(author) ?? {});
   const sent = Object.entries({ ...defaults, ...fields }).filter(([, value]) => value != null);
-  await queuePut(sql, kind, record, { fields: Object.fromEntries(sent) });
+  return queuePut(sql, kind, record, { fields: Object.fromEntries(sent) });
 }
 
 export async function removeLocally(sql: Sql, kind: Kind, ids: string[]): Promise<Held[]> {

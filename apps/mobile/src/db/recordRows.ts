@@ -41,9 +41,13 @@ function overlay(kind: Kind, confirmed: AnyRecord, items: OutboxItem[]): AnyReco
   return hasField(kind, 'syncState') ? { ...shown, syncState: syncStateOf(items) } : shown;
 }
 
-/** Stores the server's copies, with whatever is still queued laid over them. */
-export async function writeConfirmed(sql: Sql, kind: Kind, records: AnyRecord[]): Promise<void> {
-  if (records.length === 0) return;
+/** Stores the server's copies, with whatever is still queued laid over them, and gives them as shown. */
+export async function writeConfirmed(
+  sql: Sql,
+  kind: Kind,
+  records: AnyRecord[],
+): Promise<AnyRecord[]> {
+  if (records.length === 0) return [];
   const queued = new Map<string, OutboxItem[]>();
   for (const item of await itemsFor(
     sql,
@@ -52,10 +56,15 @@ export async function writeConfirmed(sql: Sql, kind: Kind, records: AnyRecord[])
   )) {
     queued.set(item.recordId, [...(queued.get(item.recordId) ?? []), item]);
   }
-  const rows = records.map((confirmed) => {
+  const held = records.map((confirmed) => {
     const items = queued.get(confirmed.id);
-    const shown = items ? overlay(kind, confirmed, items) : confirmed;
-    const docs = [JSON.stringify(shown), items ? JSON.stringify(confirmed) : null];
+    return { confirmed, shown: items ? overlay(kind, confirmed, items) : confirmed };
+  });
+  const rows = held.map(({ confirmed, shown }) => {
+    const docs = [
+      JSON.stringify(shown),
+      queued.has(confirmed.id) ? JSON.stringify(confirmed) : null,
+    ];
     return [kind, confirmed.id, confirmed.version, ...indexOf(kind, shown), ...docs];
   });
   for (let start = 0; start < rows.length; start += ROWS_PER_INSERT) {
@@ -63,6 +72,7 @@ export async function writeConfirmed(sql: Sql, kind: Kind, records: AnyRecord[])
     const slots = batch.map(() => '(?,?,?,?,?,?,?,?)').join();
     await sql.run(`INSERT OR REPLACE INTO records VALUES ${slots}`, batch.flat());
   }
+  return held.map(({ shown }) => shown);
 }
 
 /** Call after changing the outbox for these records. */

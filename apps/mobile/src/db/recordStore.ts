@@ -138,13 +138,12 @@ export class RecordStore {
   }
 
   private async write(kind: Kind, saves: Save[]): Promise<unknown[]> {
-    const ids = saves.map(({ id }) => id);
-    const held = await this.db.transaction(async (sql) => {
-      for (const save of saves) await saveLocally(sql, kind, this.author, save);
-      return readHeld(sql, kind, ids);
+    const saved: AnyRecord[] = [];
+    await this.db.transaction(async (sql) => {
+      for (const save of saves) saved.push(await saveLocally(sql, kind, this.author, save));
     });
     await this.announce(kind);
-    return ids.map((id) => held.get(id)?.shown);
+    return saved;
   }
 
   private async announce(kind: Kind): Promise<void> {

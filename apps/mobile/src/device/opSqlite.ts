@@ -9,3 +9,10 @@ export async function openOpSqlite(name: string): Promise<Connection> {
     close: () => db.closeAsync(),
   };
 }
+
+export async function keepDurably(connection: Connection): Promise<Connection> {
+  await connection.run('PRAGMA journal_mode = WAL');
+  // A saved moment must survive a flat battery.
+  await connection.run('PRAGMA synchronous = FULL');
+  return connection;
+}

@@ -1,5 +1,5 @@
 import { DatabaseInUseError, type Connection } from '@/db/database';
-import { openOpSqlite } from './opSqlite';
+import { keepDurably, openOpSqlite } from './opSqlite';
 
 /** Long enough for the page that a reload replaces to let go. */
 const LOCK_WAIT_MS = 2000;
@@ -26,5 +26,8 @@ export async function openConnection(name: string): Promise<Connection> {
   if (!claimed) await claimStorage();
   // Asks the browser not to clear unsent changes when it is short of space.
   navigator.storage.persist().catch(() => undefined);
-  return openOpSqlite(name);
+  const connection = await openOpSqlite(name);
+  // A browser has no shared memory for the log's index, which a sole holder of the file can do without.
+  await connection.run('PRAGMA locking_mode = EXCLUSIVE');
+  return keepDurably(connection);
 }

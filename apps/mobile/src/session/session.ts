@@ -66,8 +66,9 @@ async function refreshQueries(
   queryClient: QueryClient,
   queryKey: readonly unknown[],
 ): Promise<void> {
-  // Invalidation alone lets a first read that began before the write finish and stand.
-  await queryClient.cancelQueries({ queryKey, predicate: ({ state }) => state.data === undefined });
+  // Invalidation alone lets a read that began before the write finish and stand, if it is the
+  // query's first or its screen has closed meanwhile.
+  await queryClient.cancelQueries({ queryKey });
   await queryClient.invalidateQueries({ queryKey });
 }
 

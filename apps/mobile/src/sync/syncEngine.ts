@@ -88,8 +88,8 @@ export class SyncEngine {
 
   async refreshStatus(): Promise<void> {
     const { db } = this.context;
-    const hasSynced = (await readSetting(db, 'hasSynced')) !== undefined;
-    this.status.setState({ ...(await countUnsent(db)), hasSynced });
+    const [counts, synced] = await Promise.all([countUnsent(db), readSetting(db, 'hasSynced')]);
+    this.status.setState({ ...counts, hasSynced: synced !== undefined });
   }
 
   /** Rounds never overlap, and all requests made during one share the next. */
