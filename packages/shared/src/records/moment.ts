@@ -46,14 +46,14 @@ export const momentSchema = z.object({
   placeName: textField('The place', 120).nullable(),
   narrative: textField('The write-up', 4000).nullable(),
   /** Characters of the narrative that say what happened; the rest links it to the curriculum. Null: all of it. */
-  accountLength: z.number().int().min(0).nullable(),
+  accountLength: z.int32().min(0).nullable(),
   narrativeBy: authorSchema.nullable(),
   /** The other parent's wording, where two edited at once. */
   displacedNarrative: textField('The other write-up', 4000).nullable(),
   subjects: z.array(subjectTagSchema).max(MAX_TAGS, 'A moment can have at most 3 subjects.'),
   subjectsBy: authorSchema.nullable(),
   aiState: z.enum(['pending', 'processing', 'done', 'failed']),
-  aiRetries: z.number().int(),
+  aiRetries: z.int32().min(0),
   approved: z.boolean(),
   starred: z.boolean(),
   /** Always `synced` from the server; a phone lays its own state over it. */

@@ -232,6 +232,7 @@ test('photos open after the app’s folder moves, and on the other phone once fe
   expect(JSON.stringify(anne.disk.exec('SELECT * FROM records, outbox'))).not.toContain('file:');
 
   await anne.sync();
+  await writeUpsFinished(server, home.family);
   await will.sync();
   await will.session.media.uri(mediaKey);
   will.network = CUT;
