@@ -9,5 +9,5 @@ export interface ScreenEntry<Props = never> {
 
 /** A feature's screens by route name. Params are strings, so that they survive in a web address. */
 export type ScreenTable<Params extends ParamListBase> = {
-  [Name in keyof Params]?: ScreenEntry<{ route: RouteProp<Params, Name> }>;
+  [Name in keyof Params]: ScreenEntry<{ route: RouteProp<Params, Name> }>;
 };

@@ -5,9 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { Button } from '@/components/common/Button';
 import { Card } from '@/components/common/Card';
 import { ChildSwitcher, firstName } from '@/components/common/ChildPickers';
-import { Pill, SubjectPill } from '@/components/common/Pill';
+import { Icon, IconTile } from '@/components/common/Icon';
+import { Pill, SUBJECT_ICONS, SubjectPill } from '@/components/common/Pill';
 import { Footer, List, Toolbar } from '@/components/common/Screen';
-import { Row } from '@/components/common/Stack';
+import { Column, Row } from '@/components/common/Stack';
 import { EmptyState, QueryView } from '@/components/common/StateViews';
 import { Text } from '@/components/common/Text';
 import { LevelSuggestion } from '@/components/lessons/LevelSuggestion';
@@ -39,11 +40,21 @@ function LessonCard({
       edge={subjects[lesson.subject].solid}
       onPress={() => navigate('Lesson', { id: lesson.id })}
     >
-      <Text variant="strong">{lesson.title}</Text>
-      <Row gap="xs" wrap>
-        <SubjectPill subject={lesson.subject} />
-        <Pill tone={TONES[lesson.state]} label={t(`lessons.states.${lesson.state}`)} />
-        {attempt && <Stars count={attempt.stars} size={20} />}
+      <Row gap="md">
+        <IconTile
+          name={SUBJECT_ICONS[lesson.subject]}
+          swatch={subjects[lesson.subject]}
+          size={48}
+        />
+        <Column gap="xs" fill>
+          <Text variant="strong">{lesson.title}</Text>
+          <Row gap="xs" wrap>
+            <SubjectPill subject={lesson.subject} />
+            <Pill tone={TONES[lesson.state]} label={t(`lessons.states.${lesson.state}`)} />
+            {attempt && <Stars count={attempt.stars} size={20} />}
+          </Row>
+        </Column>
+        <Icon name="chevron-right" colour="outline" />
       </Row>
     </Card>
   );

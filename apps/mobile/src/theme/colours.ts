@@ -10,8 +10,7 @@ const light = {
   /** The chosen segment, which sits on a sunken track. */
   thumb: '#FFFFFF',
   line: '#ECEDF0',
-  fieldEdge: '#D9DAE0',
-  /** For checkboxes, switches and quiet icons, at 3:1 against the page. */
+  /** For fields' borders, checkboxes, switches and quiet icons, at 3:1 against the page. */
   outline: '#8C8C96',
   text: '#1A1A1A',
   quiet: '#666666',
@@ -42,7 +41,6 @@ const dark: Colours = {
   sunken: '#222222',
   thumb: '#3A3A3E',
   line: '#282828',
-  fieldEdge: '#3A3A3E',
   outline: '#74747C',
   text: '#F5F5F5',
   quiet: '#A8A8A8',

@@ -47,12 +47,10 @@ test('an invite’s code is shown once it is sent', async () => {
 
 test('a server that is no try-out offers no test purchase', async () => {
   session = await createTestSession();
-  jest
-    .spyOn(session.api, 'call')
-    .mockResolvedValue({
-      family: session.roster.getState().family,
-      acceptsTestPurchases: false,
-    } as never);
+  jest.spyOn(session.api, 'call').mockResolvedValue({
+    family: session.roster.getState().family,
+    acceptsTestPurchases: false,
+  } as never);
   await renderScreen(SubscriptionScreen, { session });
   expect(await screen.findByText(/arranged with whoever runs it/)).toBeTruthy();
   expect(screen.queryByText('Make a test purchase')).toBeNull();

@@ -8,13 +8,11 @@ import { sampleSignIn } from '../support/testSession';
 const state = () => useSessionStore.getState();
 const tasks = () => state().session!.records.count('tasks');
 const refuseWith = (code: string) =>
-  jest
-    .spyOn(axios, 'request')
-    .mockResolvedValue({
-      status: 401,
-      headers: {},
-      data: JSON.stringify({ error: { code, message: 'No.' } }),
-    });
+  jest.spyOn(axios, 'request').mockResolvedValue({
+    status: 401,
+    headers: {},
+    data: JSON.stringify({ error: { code, message: 'No.' } }),
+  });
 
 async function signInWithUnsentTask() {
   const anne = sampleSignIn();

@@ -146,7 +146,7 @@ export function MultiChips<Value>({
 }
 
 const styles = StyleSheet.create({
-  target: { justifyContent: 'center', maxWidth: 260, paddingVertical: 3 },
+  target: { justifyContent: 'center', maxWidth: '100%', paddingVertical: 3 },
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStyles, type Theme } from '@/theme';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
@@ -20,6 +20,7 @@ export function SegmentedControl<Value extends string>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles(createStyles);
+  const { fontScale } = useWindowDimensions();
   return (
     <View role="tablist" aria-label={label} style={styles.track}>
       {options.map((option) => {
@@ -32,7 +33,7 @@ export function SegmentedControl<Value extends string>({
             aria-label={option.label}
             aria-selected={selected}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, { minWidth: LEAST_WIDTH * fontScale }]}
           >
             <View style={[styles.segment, selected && styles.selected]}>
               {option.icon && <Icon name={option.icon} size={18} colour={colour} />}
@@ -47,9 +48,17 @@ export function SegmentedControl<Value extends string>({
   );
 }
 
+/** With large text, segments go onto a second line rather than run into each other. */
+const LEAST_WIDTH = 56;
+
 const createStyles = ({ colours, radius, space, shadow }: Theme) =>
   StyleSheet.create({
-    track: { flexDirection: 'row', borderRadius: radius.md, backgroundColor: colours.sunken },
+    track: {
+      flexDirection: 'row',
+      flexWrap: 'wrap',
+      borderRadius: radius.md,
+      backgroundColor: colours.sunken,
+    },
     target: { flex: 1, padding: 3 },
     segment: {
       flexGrow: 1,

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { useStyles, useTheme, type Theme } from '@/theme';
 import { IconButton } from './Button';
 import { Field, type FieldProps } from './Field';
@@ -113,18 +113,21 @@ export function SearchField(props: SearchFieldProps): ReactElement {
   );
 }
 
+/** A phone's field does so by itself. */
+const GROWS_WITH_TEXT = Platform.OS === 'web' ? { fieldSizing: 'content' } : {};
+
 const createStyles = ({ colours, radius, space, type }: Theme) =>
   StyleSheet.create({
     box: {
       flexDirection: 'row',
       alignItems: 'center',
       borderRadius: radius.md,
-      borderWidth: 1.5,
-      borderColor: colours.fieldEdge,
-      backgroundColor: colours.raised,
+      borderWidth: 1,
+      borderColor: colours.outline,
+      backgroundColor: colours.card,
     },
-    focused: { borderColor: colours.accentBright },
-    invalid: { borderColor: colours.danger },
+    focused: { borderColor: colours.accentBright, boxShadow: `0 0 0 1px ${colours.accentBright}` },
+    invalid: { borderColor: colours.danger, boxShadow: `0 0 0 1px ${colours.danger}` },
     icon: { paddingLeft: space.md },
     input: {
       flex: 1,
@@ -140,5 +143,10 @@ const createStyles = ({ colours, radius, space, type }: Theme) =>
       outlineWidth: 0,
     },
     afterIcon: { paddingLeft: space.sm },
-    multiline: { minHeight: 120, lineHeight: type.body.lineHeight, textAlignVertical: 'top' },
+    multiline: {
+      minHeight: 96,
+      lineHeight: type.body.lineHeight,
+      textAlignVertical: 'top',
+      ...GROWS_WITH_TEXT,
+    },
   });

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
-import { useTheme } from '@/theme';
+import { StyleSheet } from 'react-native';
 import { SPACE } from '@/theme/spacing';
 import { Icon, IconTile, type IconName } from './Icon';
 import { Column } from './Stack';
+import { SwitchFace } from './SwitchFace';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
@@ -41,26 +41,22 @@ export function SwitchRow({
   disabled,
   icon,
 }: ToggleProps & { icon?: IconName }): ReactElement {
-  const { colours } = useTheme();
   return (
-    <View style={[styles.row, icon && styles.grouped]}>
+    <Touchable
+      role="switch"
+      aria-label={label}
+      aria-checked={value}
+      accessibilityHint={hint}
+      disabled={disabled}
+      onPress={() => onChange(!value)}
+      style={[styles.row, icon && styles.grouped]}
+    >
       {icon && <IconTile name={icon} />}
       <Labels label={label} hint={hint} strong={!!icon} />
-      <Switch
-        aria-label={label}
-        value={value}
-        onValueChange={onChange}
-        disabled={disabled}
-        hitSlop={SPACE.md}
-        trackColor={{ false: colours.outline, true: colours.accentBright }}
-        {...THUMB}
-      />
-    </View>
+      <SwitchFace value={value} />
+    </Touchable>
   );
 }
-
-// A browser's switch has its own prop for the thumb when on.
-const THUMB = { thumbColor: '#FFFFFF', activeThumbColor: '#FFFFFF' };
 
 export function Checkbox({
   label,

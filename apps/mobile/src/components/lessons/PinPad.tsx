@@ -29,7 +29,7 @@ export function PinPad({ onEnter }: { onEnter: (pin: string) => Promise<unknown>
     else reset();
   };
   return (
-    <Column gap="lg">
+    <Column gap="lg" justify="center" style={{ flexGrow: 1 }}>
       <Row
         gap="lg"
         justify="center"

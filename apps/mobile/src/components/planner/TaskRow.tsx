@@ -24,7 +24,7 @@ export function TaskRow({ task }: { task: Task }): ReactElement {
   const due =
     dueDate &&
     t(!done && dueDate < today() ? 'planner.task.overdue' : 'planner.task.due', {
-      day: formatDay(dueDate),
+      day: dueDate === today() ? t('planner.task.today') : formatDay(dueDate),
     });
   return (
     <Card padded={false}>

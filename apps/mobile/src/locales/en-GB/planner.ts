@@ -46,6 +46,7 @@ export const planner = {
     assignee: 'Who will do it?',
     anyone: 'Anyone',
     due: 'Due {{day}}',
+    today: 'today',
     overdue: 'Was due {{day}}',
     delete: 'Delete task',
     none: 'No tasks yet',

@@ -26,9 +26,11 @@ export const createStyles = ({ colours, radius, space, type }: Theme) =>
       minHeight: 44,
       maxHeight: 120,
       paddingHorizontal: space.lg,
-      paddingVertical: 10,
+      paddingVertical: 9,
       borderRadius: radius.xl,
+      borderWidth: 1,
+      borderColor: colours.outline,
       color: colours.text,
-      backgroundColor: colours.sunken,
+      backgroundColor: colours.card,
     },
   });

@@ -3,6 +3,7 @@ import { PARENT_SECTIONS } from '@homeed/shared/report/sections';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { useChildOptions } from '@/components/common/ChildPickers';
 import { ChoiceChips } from '@/components/common/Chips';
 import { DateField } from '@/components/common/DateField';
@@ -16,6 +17,7 @@ import type { ReportForm } from './useReportForm';
 
 export function WhoAndWhen({ form }: { form: ReportForm }): ReactElement {
   const { t } = useTranslation();
+  const dateWidth = { minWidth: 128 * useWindowDimensions().fontScale };
   const { choices, change, changePeriod, presets, errors } = form;
   const childOptions = useChildOptions();
   return (
@@ -48,8 +50,8 @@ export function WhoAndWhen({ form }: { form: ReportForm }): ReactElement {
           changePeriod({ presetName, ...period });
         }}
       />
-      <Row align="flex-start">
-        <Column fill>
+      <Row wrap align="flex-start">
+        <Column fill style={dateWidth}>
           <DateField
             label={t('reports.form.start')}
             value={choices.periodStart}
@@ -57,7 +59,7 @@ export function WhoAndWhen({ form }: { form: ReportForm }): ReactElement {
             error={errors.periodStart}
           />
         </Column>
-        <Column fill>
+        <Column fill style={dateWidth}>
           <DateField
             label={t('reports.form.end')}
             value={choices.periodEnd}

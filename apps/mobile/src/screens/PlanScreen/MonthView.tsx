@@ -66,6 +66,7 @@ const PLAIN_GRID = { calendarBackground: 'transparent', weekVerticalMargin: 0 };
 
 export function MonthView(choice: DayChoice): ReactElement {
   const { t } = useTranslation();
+  const styles = useStyles(createStyles);
   const { day, onChange } = choice;
   const first = `${day.slice(0, 7)}-01`;
   const last = lastDayOfMonth(day);
@@ -91,6 +92,7 @@ export function MonthView(choice: DayChoice): ReactElement {
                 firstDay={1}
                 hideExtraDays
                 theme={PLAIN_GRID}
+                style={styles.grid}
                 customHeader={WeekdayHeadings}
                 dayComponent={({ date }: { date?: DateData }) => {
                   const agenda = agendaOf(date?.dateString);

@@ -23,6 +23,8 @@ export const createStyles = ({ colours, space, radius }: Theme) =>
     today: { backgroundColor: colours.accentTint },
     chosen: { backgroundColor: colours.accent },
     entry: { flexShrink: 1 },
+    // On the narrowest phones it spreads into the gutters, so that each day stays a full target.
+    grid: { alignSelf: 'center', width: '100%', minWidth: 7 * 44, paddingLeft: 0, paddingRight: 0 },
     cell: {
       alignSelf: 'stretch',
       minWidth: 0,

@@ -1,5 +1,5 @@
 import type { Report } from '@homeed/shared/records/report';
-import { periodLabel } from '@homeed/shared/report/period';
+import { periodLabel, periodYears } from '@homeed/shared/report/period';
 import { useCallback, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button, IconButton } from '@/components/common/Button';
@@ -20,7 +20,7 @@ function Reader({ report }: { report: Report }): ReactElement {
   return (
     <Screen
       title={periodLabel(report)}
-      subtitle={childName}
+      subtitle={[childName, periodYears(report)].filter(Boolean).join(' · ')}
       scroll={!file.data || unreadable}
       actions={
         <IconButton icon="delete-outline" label={t('reports.reader.delete')} onPress={remove} />
