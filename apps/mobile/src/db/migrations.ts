@@ -23,6 +23,13 @@ const MIGRATIONS: string[][] = [
     'CREATE TABLE unmatched (kind TEXT NOT NULL, id TEXT NOT NULL, PRIMARY KEY (kind, id)) WITHOUT ROWID',
     'CREATE TABLE settings (name TEXT PRIMARY KEY, value TEXT NOT NULL) WITHOUT ROWID',
   ],
+  [
+    // A shelf and a year's total are then read from the index alone.
+    'DROP INDEX records_by_status',
+    `CREATE INDEX records_by_status ON records (kind, json_extract(doc, '$.status'),
+       json_extract(doc, '$.finishedOn') COLLATE NOCASE, sort_key, id, tags)`,
+    `CREATE INDEX records_by_title ON records (kind, json_extract(doc, '$.title'), sort_key, id)`,
+  ],
 ];
 
 export async function migrate(db: Database): Promise<void> {

@@ -54,8 +54,8 @@ function matching(field: string, match: unknown): Clause[] {
   if (typeof match !== 'object') return [clause(`${field} = ?`, match as Plain)];
   const { from, to } = match as { from?: Plain | null; to?: Plain | null };
   return [
-    ...(from == null ? [] : [clause(`${field} >= ?`, from)]),
-    ...(to == null ? [] : [clause(`${field} <= ?`, to)]),
+    ...(from == null ? [] : [clause(`${field} COLLATE NOCASE >= ?`, from)]),
+    ...(to == null ? [] : [clause(`${field} COLLATE NOCASE <= ?`, to)]),
   ];
 }
 
@@ -64,6 +64,7 @@ const INDEXED_FIELDS = {
   aiState: 'records_by_ai_state',
   approved: 'records_by_approval',
   status: 'records_by_status',
+  title: 'records_by_title',
 };
 
 /** From `FROM` to the end of `WHERE`. */
