@@ -1,8 +1,10 @@
 import type { ErrorRequestHandler } from 'express';
 import { describeError, type Log } from '../log';
-import { diskFull, Refusal } from '../refusal';
+import { diskFull, invalid, Refusal } from '../refusal';
 
 const DISK_FULL = /^(ENOSPC|EDQUOT|53100)$/;
+// A number too large for its column, or a NUL in text.
+const UNSTORABLE = /^(P2020|22003|22021|22P05)$/;
 const DATABASE_DOWN =
   /^(ECONNREFUSED|ECONNRESET|ENOTFOUND|EAI_AGAIN|ETIMEDOUT|P100[128]|P1017|P202[48]|P2037|08...|57P0[123]|53300)$/;
 // pg gives these no code.
@@ -28,6 +30,9 @@ export function toRefusal(error: unknown): Refusal {
   }
   const codes = codesIn(error);
   if (codes.some((code) => DISK_FULL.test(code))) return diskFull();
+  if (codes.some((code) => UNSTORABLE.test(code))) {
+    return invalid('That holds a number or a character that cannot be stored.');
+  }
   if (
     codes.some((code) => DATABASE_DOWN.test(code)) ||
     CONNECTION_LOST.test((error as Partial<Error> | null)?.message ?? '')
