@@ -45,8 +45,13 @@ function endSession(erase: boolean, reason?: EndReason): Promise<void> {
   stopWatching?.();
   const ended = reason ? { reason, email: session.roster.getState().me.email } : null;
   setState({ status: 'signedOut', session: null, ended });
-  // The token goes last: if the app dies during a wipe, its next call is refused and it wipes again.
-  const done = session.close({ erase }).then(() => deleteSecret(CREDENTIALS));
+  // In a wipe the token goes last: if the app dies, its next call is refused and it wipes again.
+  // Otherwise it goes at once, so that a restart while the database closes stays signed out.
+  const closed = session.close({ erase });
+  const forgotten = erase
+    ? closed.then(() => deleteSecret(CREDENTIALS))
+    : deleteSecret(CREDENTIALS);
+  const done = Promise.all([closed, forgotten]).then(() => undefined);
   closing = done.catch(() => undefined);
   return done;
 }
