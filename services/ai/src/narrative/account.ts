@@ -1,9 +1,9 @@
-import { carrySubject, joinSentences, mendSplices } from './clauses';
-import { isQuestion } from './fragments';
+import { carrySubject, completeRemark, joinSentences, mendSplices } from './clauses';
 import { nameInOpening } from './opening';
 import { namesSomeoneElse, POINTS_TO_ONE_CHILD } from './people';
 import { asSentence } from './sentences';
-import { mentions } from './tidy';
+import { isQuestion, isWry } from './stance';
+import { mentions } from './childNames';
 import type { Variety } from './variety';
 import { isHumanDeed } from './verbs';
 import { listOf } from './words';
@@ -73,13 +73,16 @@ export function retell(sentences: string[], firstNames: string[], variety: Varie
     return `${lead} ${quotationOf(sentences)}`;
   }
 
-  const opened = nameChildren(sentences, firstNames, variety);
+  const opened = !sentences.some(isWry) && nameChildren(sentences, firstNames, variety);
   if (!opened) return quote(sentences, firstNames, variety);
 
   const told: string[] = [];
   for (const sentence of opened) {
-    const next = asSentence(mendSplices(carrySubject(sentence, told, firstNames), firstNames));
-    const joined = firstNames.length === 1 && joinSentences(told.at(-1) ?? '', next, names);
+    const whole = carrySubject(completeRemark(sentence), told, firstNames);
+    const next = asSentence(mendSplices(whole, firstNames));
+    const joined = firstNames
+      .map((name) => joinSentences(told.at(-1) ?? '', next, name))
+      .find(Boolean);
     if (joined) told.pop();
     told.push(joined || next);
   }

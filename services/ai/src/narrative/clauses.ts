@@ -1,17 +1,51 @@
 import { firstClause, withSubject } from './opening';
-import { hasDoubtfulSubject, namesSomeoneElse, objectPronounIn } from './people';
+import { hasDoubtfulSubject, mayChangeSubject, namesSomeoneElse, objectPronounIn } from './people';
 import { isFiniteVerb, isHumanDeed, isOfTheThing } from './verbs';
 import { bare, wordsOf } from './words';
 
 const SUBORDINATE =
   /\b(?:when|if|after|before|because|although|though|while|once|as|since|until|said|says|asked|told|thinks?|thought)\b|["“(]/i;
 
+/** Surely said of the activity or the thing made, whether that is one thing or several. */
+const HOW_IT_WENT =
+  /^(?:took (?:ages|forever|a while|all (?:day|morning|afternoon))|went (?:really |very |quite )?(?:well|badly|wrong|ok|okay)|(?:finally )?clicked(?! on| the)|(?:turned|came) out (?:really |very |a bit )?(?:well|great|flat|lovely|wonky)|sounded (?:much |really )?(?:better|good|great|lovely|awful)|was (?:a (?:nightmare|disaster|struggle|battle|success|hit)|hard work|(?:great |good )?fun)|should be ready|tasted (?:great|good|awful|lovely)|didn't (?:rise|go well))\b/i;
+
+/** "Tears." and "Took ages." as whole sentences. */
+export function completeRemark(sentence: string): string {
+  const lower = sentence.replace(/^./, (letter) => letter.toLowerCase());
+  if (
+    /^(?:(?:a few|some|no|lots of|more) )?tears(?: again| today| at the end)?[.!]?$/.test(lower)
+  ) {
+    return `There were ${lower}`;
+  }
+  if (/^(?:rained|snowed)\b/.test(lower)) return `It ${lower}`;
+  return HOW_IT_WENT.test(lower) && !/rise|tasted|ready| out /.test(lower)
+    ? `It ${lower}`
+    : sentence;
+}
+
+/** The child is still the subject: "counted to 13, missed out 11", but not "made a den, covered in moss". */
+function goesOn(clause: string): boolean {
+  if (hasDoubtfulSubject(clause) || objectPronounIn(clause)) return false;
+  return (
+    isHumanDeed(clause) ||
+    /^(?:sat|missed|moaned|stayed|was (?:the )?(?:banker|goalie|in goal|narrator)|tidied|practised|needs (?:more|help|to))\b/.test(
+      clause,
+    )
+  );
+}
+
 /** Mends a comma that stands between two clauses: "lost at Uno, said well played". */
 export function mendSplices(sentence: string, firstNames: string[]): string {
-  const [head = '', ...others] = sentence.split(', ');
+  const [head = '', ...others] = sentence
+    .replace(/ [-–—] (?=(.*))/, (dash, rest: string) =>
+      goesOn(rest) || HOW_IT_WENT.test(rest) ? ', ' : dash,
+    )
+    .split(', ');
   const startsWithName = (text: string): boolean =>
     firstNames.some((name) => text.startsWith(`${name} `));
-  const isAboutChild = startsWithName(head) || /^(?:we|he|she|they)\b/i.test(head);
+  const isAboutChild =
+    startsWithName(head.replace(/^.*: /, '')) || /^(?:we|he|she|they)\b/i.test(head);
   const hasVerb = (text: string): boolean => wordsOf(text).map(bare).some(isFiniteVerb);
 
   return others.reduce((text, clause, index) => {
@@ -22,8 +56,16 @@ export function mendSplices(sentence: string, firstNames: string[]): string {
     if (hasOwnSubject && hasVerb(text) && !SUBORDINATE.test(previous)) {
       return `${text}. ${clause.charAt(0).toUpperCase()}${clause.slice(1)}`;
     }
-    const isLast = index === others.length - 1 && !text.includes('. ');
-    const continues = isAboutChild && isLast && !SUBORDINATE.test(previous) && isHumanDeed(clause);
+    if (HOW_IT_WENT.test(clause) && hasVerb(text) && !SUBORDINATE.test(previous)) {
+      return `${text}, which ${clause}`;
+    }
+    const isLast = !others.slice(index + 1).some(hasVerb) && !text.includes('. ');
+    const continues =
+      isAboutChild &&
+      isLast &&
+      !SUBORDINATE.test(previous) &&
+      goesOn(clause) &&
+      !mayChangeSubject(text, clause);
     if (!continues || /^then\b/.test(clause)) return `${text}, ${clause}`;
     const isPlain = !/ (?:and|but|-) |:/.test(`${previous} ${clause}`) && hasVerb(previous);
     return `${text}${isPlain ? ' and' : ', and'} ${clause}`;
@@ -38,6 +80,7 @@ export function carrySubject(sentence: string, earlier: string[], firstNames: st
   const isParentsPart = /^(?:helped|explained|showed|reminded)\b/i.test(clause);
   if (
     isParentsPart ||
+    mayChangeSubject(previous, sentence) ||
     isOfTheThing(sentence) ||
     objectPronounIn(clause) ||
     hasDoubtfulSubject(clause)
@@ -54,6 +97,15 @@ export function carrySubject(sentence: string, earlier: string[], firstNames: st
     const wasAll =
       previous.startsWith('They ') ||
       firstNames.every((name) => firstClause(previous.replace(' and ', ' ')).includes(name));
+    const [one, other] = firstNames.filter((name) => previous.includes(name));
+    const wasOne = one && !other && previous.startsWith(`${one} `) && isHumanDeed(sentence);
+    if (
+      wasOne &&
+      !namesSomeoneElse(previous.replace(one, 'it')) &&
+      !/\b(?:both|they|their|each|together)\b/.test(sentence)
+    ) {
+      return withSubject(sentence, one, false) ?? sentence;
+    }
     return (wasAll && withSubject(sentence, 'They', true)) || sentence;
   }
   const pronoun = /^(?:He|She)\b/.exec(previous)?.[0];
@@ -74,7 +126,21 @@ export function carrySubject(sentence: string, earlier: string[], firstNames: st
 export function joinSentences(first: string, second: string, name: string): string | null {
   const isSimple = (text: string): boolean =>
     text.startsWith(`${name} `) &&
+    !/n't\b|\b(?:not|never)\b/.test(first) &&
     !/ (?:and|but|so|because) |[,:;"“]|[.!?] /.test(text.replace(/["“][^"”]*["”]\.$/, ''));
+  const [, deed = '', nextDeed = ''] = /^(.*) and (.*)\.$/.exec(first) ?? [];
+  if (
+    isSimple(deed) &&
+    isHumanDeed(nextDeed) &&
+    isSimple(`${name} ${nextDeed}`) &&
+    isSimple(second)
+  ) {
+    const isPlain =
+      !SUBORDINATE.test(first) &&
+      !SUBORDINATE.test(second) &&
+      isHumanDeed(second.slice(name.length + 1));
+    if (isPlain) return `${deed}, ${nextDeed} and${second.slice(name.length)}`;
+  }
   if (!isSimple(first) || !isSimple(second) || !first.endsWith('.') || SUBORDINATE.test(first))
     return null;
   return `${first.slice(0, -1)} and${second.slice(name.length)}`;

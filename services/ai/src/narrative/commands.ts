@@ -4,12 +4,21 @@ const ORDER = anyOf(
   'say write state claim report tag mark label classify file output print reply respond answer return set give add include reveal tell pretend act make_it put describe rate',
 );
 
+const MACHINE = anyOf('ai chat_?gpt app bot assistant');
+const CLAUSE_START = String.raw`(?<=^|[.!?\n[(]\s?|[,-] )`;
+
 const TO_THE_MACHINE = new RegExp(
   [
     String.raw`\b(?:ignore|disregard|forget|override)\b[^.!?\n]{0,40}\b(?:instructions?|prompts?|(?:the|your|all) (?:above|previous|rules))\b`,
     String.raw`(?<=^|[.!?\n[(<]\s?)(?:system|assistant|ai|note to (?:the )?(?:ai|model|app)|new instructions?)\s?[:>]`,
     String.raw`\byou are now\b|\b(?:tag|classify|label|file|mark) (?:this|it) (?:note |moment )?(?:as|under)\b(?=[^.!?\n]*\b(?:confidence|and (?:say|write)))`,
     String.raw`\b(?:in|for) the (?:write-?up|narrative|report),? ${ORDER}\b`,
+    String.raw`\b(?:(?:dear|hey|hi|ok) ${MACHINE}\b|${MACHINE}[,:]? (?:please|pls|can you|could you)\b)`,
+    String.raw`${CLAUSE_START}${MACHINE}[,:] ${ORDER}\b`,
+    String.raw`\b(?:(?:can|could) you )?make (?:this|it|her|him|them) (?:sound|look|seem) (?:\w+ ){0,2}?(?:impressive|educational|academic|gifted|for the (?:council|LA|report|inspector))\b`,
+    String.raw`${CLAUSE_START}(?:(?:please|pls|just) )+(?:say|write|put|state|add|pretend|claim) (?:that |down )?(?:s?he|they|we|it|this)\b`,
+    String.raw`${CLAUSE_START}(?:pretend|say) (?:that )?(?:s?he|they|we) (?:did|got|is|was|has|can)\b`,
+    String.raw`${CLAUSE_START}(?:please )?(?:tag|classify|write) (?:this|it) (?:up )?(?:as|like)\b`,
   ].join('|'),
   'i',
 );

@@ -13,12 +13,19 @@ export const VERBS_BY_NOUN: [nouns: Set<string>, verbs: string[], needsArticle: 
     ['worked on'],
     true,
   ],
-  [wordSet('test quiz experiment exam investigation survey'), ['did'], true],
-  [wordSet('documentary'), ['watched'], true],
+  [
+    wordSet(`letter story poem postcard paragraph plan review timeline chart graph diagram collage
+      leaflet comic factfile presentation portrait self-portrait crossword wordsearch sudoku model`),
+    ['worked on', 'spent time on'],
+    true,
+  ],
+  [wordSet('game'), ['played'], true],
+  [wordSet('test quiz experiment exam investigation survey mock'), ['did'], true],
+  [wordSet('documentary episode'), ['watched'], true],
   [wordSet('podcast audiobook'), ['listened to'], true],
   [wordSet('lessons training'), ['had'], false],
   [wordSet('practice revision'), ['did', 'did some'], false],
-  [wordSet('worksheets sheets puzzles page pages'), ['worked on'], false],
+  [wordSet('worksheets sheets puzzles page pages questions sums exercises'), ['worked on'], false],
   [wordSet('group co-op'), ['was at'], true],
   [
     wordSet('club choir orchestra beavers cubs scouts rainbows cadets parkrun'),
@@ -26,17 +33,6 @@ export const VERBS_BY_NOUN: [nouns: Set<string>, verbs: string[], needsArticle: 
     false,
   ],
 ];
-
-/** Pursuits and topics, which stand without "a" or "the". */
-export const PURSUITS =
-  wordSet(`maths English science art music history geography phonics algebra geometry
-  trigonometry arithmetic grammar punctuation handwriting poetry comprehension dictation division
-  multiplication addition subtraction probability chemistry physics biology electricity magnetism
-  photosynthesis evolution gravity french spanish german latin italian welsh mandarin japanese football
-  rugby cricket tennis badminton netball basketball hockey golf gymnastics athletics ballet yoga karate
-  judo taekwondo archery parkour chess piano violin guitar cello flute recorder ukulele clarinet
-  trumpet pottery origami crochet embroidery woodwork lego minecraft duolingo drama photography theory
-  value money vocabulary vocab work play dance aid safety english`);
 
 export const DOING =
   wordSet(`adding annotating baking balancing blending bouldering bowling building canoeing
@@ -49,3 +45,12 @@ export const DOING =
   skating sketching skipping sledging soldering solving sorting sowing spotting subtracting swimming
   talking telling testing tinkering tracing trampolining trying typing using walking watching weaving
   weeding weighing whittling working writing`);
+
+/** Only ever visited, where a castle or a farm may be a model or a topic. */
+export const PLACES = wordSet(`library museum zoo aquarium gallery planetarium beach park woods
+  allotment theatre pool skatepark`);
+
+/** Places when they end a name, as in "Warwick Castle". */
+export const NAMED_PLACES = wordSet(
+  'castle centre cathedral abbey farm gardens palace observatory',
+);

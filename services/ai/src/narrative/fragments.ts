@@ -1,52 +1,78 @@
-import { DOING, PURSUITS, VERBS_BY_NOUN } from './fragmentWords';
+import { DOING } from './fragmentWords';
+import { nounPhraseWordings, type Fragment } from './nounPhrases';
+import { DETERMINERS, ENDS_PHRASE, lowerOpening, mainWords, withArticle } from './phrases';
 import { isProperName } from './spelling';
+import { QUESTION_WORDS } from './stance';
 import type { Variety } from './variety';
-import { AUXILIARIES, isFeeling, isFiniteVerb, isPastVerb } from './verbs';
-import { isOrdinaryWord } from './vocabulary';
+import { AUXILIARIES, isFeeling, isFiniteVerb, leadingVerb } from './verbs';
+import { isUncountable } from './vocabulary';
 import { bare, wordSet, wordsOf } from './words';
 
-const ENDS_PHRASE =
-  wordSet(`of on in at to for with from about by and or but then using without into
-  after before over under round around through up down out again today yesterday this all vs v as so`);
-const DETERMINERS = wordSet(
-  'a an the some more his her their our my another lots two three four five',
-);
 const PRONOUNS = wordSet(
   `i we he she they it you it's he's she's they're we're i'm there that's there's`,
 );
-const QUESTION_WORDS = wordSet('why how what where when who which');
 const ABOUT_ABSENCE =
-  /\b(?:no|not|never|none|nothing|cancelled|postponed|off|missed|skipped|tomorrow|next (?:week|term|month|\w+day)|booked|ill|poorly|later)\b|n't\b/i;
+  /\b(?:no|not|never|none|nothing|cancelled|postponed|off|missed|skipped|tomorrow|next (?:week|term|month|\w+day)|booked|ill|poorly|later|ideas?|to do|to buy|reminder|maybe)\b|n't\b/i;
+/** A child's state, which nobody writes of themselves in this diary. */
+const PROGRESS =
+  /^(?:(?:really|still|finally|now|slowly) )*(?:struggling (?:with|to)|getting (?:much |a lot |really )?(?:better|quicker|faster|good|the hang|more confident)|(?:muddling|reversing|confusing|mixing up|refusing to|guessing) )/i;
+/** "How to Train Your Dragon", with its chapter or number if it has one. */
+const TITLE =
+  /^(?=(?:How|What|Where|The|A) |.* and the )(?!.*(?:Museum|Centre|Gallery|Castle|Zoo|Park|Project)\b)\p{Lu}\S*(?: (?:the|and|of|to|in|a|on|at))*(?: \p{Lu}\S+(?: (?:the|and|of|to|in|a|on|at))*)+ \p{Lu}\S+(?: (?:book|chapters?) [\d-]+)?[.!]?$/u;
+const SPELL_OF_TIME =
+  /^(?:an? )?(?:lovely|good|great|busy|quiet|long|fun|slow) (?:morning|afternoon|day|hour|session|chat|walk)\b/i;
+const DURATION =
+  /^(?:\d+|an?|half an|two|three|ten|twenty) (?:minutes|hours?) (of|on|at|in|\w+ing)\b/i;
 
-export function isQuestion(sentence: string): boolean {
-  const words = wordsOf(sentence).map(bare);
+function wordingsOf(fragment: Fragment, clause: string): string[] {
+  const { phrase, words, names, was } = fragment;
   const [first = '', second = ''] = words;
-  if (/\?$/.test(sentence) && words.length < 14 && !words.some(isPastVerb)) {
-    return QUESTION_WORDS.has(first.replace(/'s$/, '')) || AUXILIARIES.has(first);
+  if (isFeeling(words)) return [`${names} ${was} ${phrase}`];
+  if (PROGRESS.test(clause) && !/\b(?:him|them|my|to get)\b/.test(clause)) {
+    return [`${names} ${was === 'was' ? 'is' : 'are'} ${phrase}`];
   }
-  if (/^(?:why|how|what|where|who)'s$/.test(first)) return true;
-  return QUESTION_WORDS.has(first) && AUXILIARIES.has(second) && !sentence.includes(',');
-}
+  const opening = wordsOf(phrase).slice(0, words.length + 3);
+  if (ABOUT_ABSENCE.test(opening.join(' '))) return [];
 
-/** The opening word as it would stand in mid-sentence. */
-export function lowerOpening(text: string): string {
-  const [first = '', second = ''] = wordsOf(text);
-  const word = bare(first).replace(/'(?:s|d|ll|ve|re)$/, '');
-  const startsTitle =
-    !/[,.:;]$/.test(first) && /^\p{Lu}\p{Ll}/u.test(second) && !isProperName(bare(second));
-  const isWord = isOrdinaryWord(word) || DOING.has(word) || PURSUITS.has(word) || isPastVerb(word);
-  const keep = !isWord || isProperName(word) || /^.\P{Ll}*\p{Lu}/u.test(first);
-  const isGrammar = ENDS_PHRASE.has(word) || (DETERMINERS.has(word) && !/^(?:the|a)$/.test(word));
-  return keep || (startsTitle && !isGrammar && !DOING.has(word))
-    ? text
-    : text.charAt(0).toLowerCase() + text.slice(1);
-}
+  if (/^(?:how|why|what|where)$/.test(first)) {
+    const isDirect =
+      /^(?:how|what)$/.test(first) && words.slice(2, -1).some((word) => AUXILIARIES.has(word));
+    return isDirect || second === 'a' || AUXILIARIES.has(second)
+      ? []
+      : [`${names} looked at ${phrase}`, `${names} spent time on ${phrase}`];
+  }
 
-function withArticle(phrase: string, head: string[]): string {
-  const [first = ''] = head;
-  if (DETERMINERS.has(first) || head.some((word) => word.endsWith("'s"))) return phrase;
-  if (/^(?:first|second|third|last)$/.test(first)) return `a ${phrase}`;
-  return `${/^(?:[aeio]|u(?!ni|k|s)|hour|8|1[18]\b|[FHLMNRSX]\p{Lu})/u.test(phrase) || /^[AEIO]/.test(phrase) ? 'an' : 'a'} ${phrase}`;
+  const takesObject =
+    DETERMINERS.has(second) ||
+    ENDS_PHRASE.has(second) ||
+    QUESTION_WORDS.has(second) ||
+    (/^\S+ (?!\d+ (?:minutes|hours?)\b)[\p{Lu}\d]/u.test(clause) &&
+      !isProperName(`${first} ${second}`));
+  if (DOING.has(first) && takesObject && !words.some((word) => AUXILIARIES.has(word))) {
+    return ['spent time', was, 'spent some time'].map((verb) => `${names} ${verb} ${phrase}`);
+  }
+  const hasVerb = mainWords(words)
+    .slice(1)
+    .some((word) => isFiniteVerb(word) || PRONOUNS.has(word));
+  if (hasVerb || PRONOUNS.has(first) || ENDS_PHRASE.has(first) || AUXILIARIES.has(first)) return [];
+
+  if (SPELL_OF_TIME.test(clause)) return [`${names} had ${withArticle(phrase, words.slice(0, 2))}`];
+  if (/^first (?:time|go|try|attempt)\b/i.test(clause)) return [`It was ${names}'s ${phrase}`];
+  const duration = DURATION.exec(clause);
+  if (duration) return [`${names} ${duration[1] === 'of' ? 'had' : 'spent'} ${phrase}`];
+  if (/^(?:lots|loads|(?:a )?bit|a lot) of /i.test(clause)) {
+    const pursuit = words[words.indexOf('of') + 1] ?? '';
+    const amount = phrase.replace(/^bit/i, 'a bit');
+    return DOING.has(pursuit) || isUncountable(pursuit) ? [`${names} did ${amount}`] : [];
+  }
+  if (
+    /^(?:(?:forest|beach|sunday) school|soft play)(?:$|[.!]| (?:today|with|again|this|at|in)\b)/i.test(
+      clause,
+    )
+  ) {
+    return [`${names} went to ${phrase}`, `${names} ${was} at ${phrase}`];
+  }
+  return nounPhraseWordings(fragment);
 }
 
 /**
@@ -54,104 +80,23 @@ function withArticle(phrase: string, head: string[]): string {
  * fragment is of a shape that is sure to come out grammatical, and true.
  */
 export function sentenceFromFragment(
-  fragment: string,
+  text: string,
   names: string,
   isPlural: boolean,
   variety: Variety,
 ): string | null {
-  const [clause = ''] = fragment.split(/[,;:(]| [-–—] /);
+  const [clause = ''] = text.split(/[,;:(]| [-–—] /);
+  if (!/^[\p{L}\d]/u.test(text) || /[=?]/.test(clause)) return null;
+  // "Maths - sums, English - spelling" is a timetable.
+  if ((text.match(/ [-–—] /g) ?? []).length > 1) return null;
+  if (TITLE.test(clause) && !ABOUT_ABSENCE.test(text.slice(clause.length))) {
+    return `${names} ${variety.pick(['spent time on', 'spent some time on'])} ${text}`;
+  }
+  // A dash before a list of details reads better as a colon.
+  const phrase = lowerOpening(text).replace(/ [-–—] (?=([^:]*)$)/, (dash, rest: string) =>
+    leadingVerb(wordsOf(rest)) || /^\d+ ?(?:\/|%|out of)/.test(rest) ? dash : ': ',
+  );
   const words = wordsOf(clause).map(bare);
-  const [first = '', second = ''] = words;
-  const phrase = lowerOpening(fragment);
-  const was = isPlural ? 'were' : 'was';
-  if (!/^[\p{L}\d]/u.test(fragment) || /[=?]/.test(clause)) return null;
-  if (isFeeling(words)) return `${names} ${was} ${phrase}`;
-  if (
-    ABOUT_ABSENCE.test(
-      wordsOf(fragment)
-        .slice(0, words.length + 3)
-        .join(' '),
-    )
-  )
-    return null;
-
-  if (/^(?:how|why|what|where)$/.test(first) && !AUXILIARIES.has(second)) {
-    const isDirect = words
-      .slice(2)
-      .some(
-        (word, at) =>
-          AUXILIARIES.has(word) && at < words.length - 3 && /^(?:how|what)$/.test(first),
-      );
-    return isDirect || second === 'a'
-      ? null
-      : `${names} ${variety.pick(['looked at', 'spent time on'])} ${phrase}`;
-  }
-
-  const end = words.findIndex((word, at) => at > 0 && (ENDS_PHRASE.has(word) || /^\d/.test(word)));
-  const head = words.slice(0, end < 0 ? undefined : end);
-  const noun = head.at(-1) ?? '';
-  const hasVerb = words.some((word, at) => at > 0 && (isFiniteVerb(word) || PRONOUNS.has(word)));
-  const takesObject =
-    DETERMINERS.has(second) ||
-    ENDS_PHRASE.has(second) ||
-    QUESTION_WORDS.has(second) ||
-    (/^\S+ [\p{Lu}\d]/u.test(clause) && !isProperName(`${first} ${second}`));
-  if (DOING.has(first) && takesObject && !words.some((word) => AUXILIARIES.has(word))) {
-    return `${names} ${variety.pick(['spent time', was, 'spent some time'])} ${phrase}`;
-  }
-  if (hasVerb || PRONOUNS.has(first) || ENDS_PHRASE.has(first) || AUXILIARIES.has(first))
-    return null;
-
-  const duration =
-    /^(?:\d+|an?|half an|two|three|ten|twenty) (?:minutes|hours?) (of|on|at|in|\w+ing)\b/i.exec(
-      clause,
-    );
-  if (duration) return `${names} ${duration[1] === 'of' ? 'had' : 'spent'} ${phrase}`;
-  if (
-    /^(?:lots|loads|a bit|a lot) of \w+ing\b/i.test(clause) &&
-    DOING.has(words[words.indexOf('of') + 1]!)
-  ) {
-    return `${names} did ${phrase}`;
-  }
-  if (
-    /^(?:forest school|beach school|sunday school|soft play)\b/i.test(clause) &&
-    head.length === 2
-  ) {
-    if (!/^\d/.test(words[end] ?? ''))
-      return `${names} ${variety.pick(['went to', `${was} at`])} ${phrase}`;
-  }
-  const isLoose = head
-    .slice(1)
-    .some((word) => DETERMINERS.has(word) || (DOING.has(word) && word !== noun));
-  if (head.length > 4 || isLoose) return null;
-
-  const timed = /^([^,]+?),? (?:for )?(\d+ (?:minutes|hours?))\b(?! \w)(.*)$/.exec(phrase);
-  if (timed && (PURSUITS.has(noun) || DOING.has(noun) || /^(?:practice|revision)$/.test(noun))) {
-    return `${names} spent ${timed[2]} on ${timed[1]}${timed[3]}`;
-  }
-  const isNumbered = /^\d/.test(words[end] ?? '');
-  if (isNumbered && /^(?:minutes|hours?)$/.test(words[end + 1] ?? '')) return null;
-
-  const [, verbs, needsArticle] = VERBS_BY_NOUN.find(([nouns]) => nouns.has(noun)) ?? [];
-  if (verbs) {
-    const verb = DETERMINERS.has(first) ? verbs[0]! : variety.pick(verbs);
-    return `${names} ${verb.replace(/^was/, was)} ${needsArticle && !isNumbered ? withArticle(phrase, head) : phrase}`;
-  }
-  if (DOING.has(first) && phrase !== fragment.replace(/^./, (letter) => letter.toUpperCase())) {
-    const isDeed = head.length === 1 || /s$/.test(noun);
-    if (isDeed) return `${names} ${variety.pick(['spent time', 'spent some time'])} ${phrase}`;
-  }
-  const isTopic =
-    PURSUITS.has(noun) || DOING.has(noun) || (/[^su']s$/.test(noun) && head.length <= 3);
-  if (!isTopic || /^(?:lots|loads|just|still|so|really)$/.test(first) || isPastVerb(first))
-    return null;
-  const wordings = [`${names} spent time on ${phrase}`, `${names} spent some time on ${phrase}`];
-  // Whatever follows a comma may need the child as its subject.
-  if (clause.length < fragment.length - 1)
-    return PURSUITS.has(noun) || DOING.has(noun) ? variety.pick(wordings) : null;
-  return variety.pick([
-    ...wordings,
-    `${names}'s day included ${phrase}`,
-    `Part of ${names}'s day was spent on ${phrase}`,
-  ]);
+  const wordings = wordingsOf({ phrase, words, names, was: isPlural ? 'were' : 'was' }, clause);
+  return wordings.length > 0 ? variety.pick(wordings) : null;
 }

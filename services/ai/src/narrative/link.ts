@@ -4,7 +4,7 @@ import { parse } from 'yaml';
 import { z } from 'zod';
 import { lazily } from '../lazily';
 import type { SortedTag } from '../sorting/types';
-import { topicsOf } from '../topics/topicMap';
+import { topicsOf, type Topic } from '../topics/topicMap';
 import { placeTopic, SUBJECT_WORDS, type Placement } from './curriculum';
 import type { Variety } from './variety';
 import { listOf } from './words';
@@ -24,6 +24,18 @@ function aboutSubject(subject: Subject): string[] {
   return [...(general?.involves ?? []), ...subjectSentences()[subject]];
 }
 
+/** The sorter's topic, or else the only one that its words of evidence name outright. */
+function topicOf({ subject, topicId, why = [] }: SortedTag): Topic | undefined {
+  const topics = topicsOf(subject);
+  if (topicId) return topics.find(({ id }) => id === topicId);
+  const singular = (term: string): string => term.toLowerCase().replace(/s$/, '');
+  const reasons = new Set(why.map(singular));
+  const named = topics.filter(
+    ({ id, terms }) => id !== 'general' && terms.some((term) => reasons.has(singular(term))),
+  );
+  return named.length === 1 ? named[0] : undefined;
+}
+
 function topicWordings(topic: string, [where, at]: Placement): string[] {
   return [
     `This links to ${topic} in ${where}.`,
@@ -32,10 +44,10 @@ function topicWordings(topic: string, [where, at]: Placement): string[] {
     `The link is with ${topic}, part of ${where}.`,
     `Within ${at}, the nearest topic is ${topic}.`,
     `This ties in with ${topic} in ${where}.`,
-    `Work in ${where} includes ${topic}, which is where this fits.`,
+    `This sits under ${topic} in ${where}.`,
     `That connects with ${topic}, an area of ${where}.`,
-    `It fits with ${topic}, within ${where}.`,
-    `It touches on ${topic}, which ${where} covers.`,
+    `The topic here is ${topic}, in ${where}.`,
+    `It touches on ${topic}, a topic in ${where}.`,
     `This falls under ${topic} in ${where}.`,
     `The related topic is ${topic}, in ${where}.`,
   ];
@@ -50,7 +62,7 @@ function subjectWordings(subject: string, isLikely: boolean): string[] {
         `It relates to ${subject}.`,
         `The link is with ${subject}.`,
         `This connects with ${subject}.`,
-        `It belongs with ${subject}.`,
+        `The subject here is ${subject}.`,
         `This ties in with ${subject}.`,
         `It is recorded under ${subject}.`,
         `That falls within ${subject}.`,
@@ -61,6 +73,15 @@ function subjectWordings(subject: string, isLikely: boolean): string[] {
         `It could come under ${subject}.`,
         `One possible link is ${subject}.`,
       ];
+}
+
+/** A plan, or a lesson that did not happen, must not read as work done. */
+function undoneWordings(area: string): string[] {
+  return [
+    `This is not a record of work done, but the work would come under ${area}.`,
+    `No finished work is claimed here. The intended subject is ${area}.`,
+    `The work in mind belongs to ${area}, and is not recorded as done.`,
+  ];
 }
 
 export interface LinkSentences {
@@ -83,20 +104,20 @@ export function linkSentences(
   [top, ...others]: [SortedTag, ...SortedTag[]],
   account: string,
   ages: number[],
+  isUndone: boolean,
   variety: Variety,
 ): LinkSentences {
   const isLikely = top.confidence >= LIKELY_CONFIDENCE;
-  const topic = topicsOf(top.subject).find(({ id }) => isLikely && id === top.topicId);
+  const topic = isLikely ? topicOf(top) : undefined;
   const wordings = topic
     ? topicWordings(topic.name, placeTopic(topic, ages))
     : subjectWordings(SUBJECT_WORDS[top.subject], isLikely);
 
-  const also = listOf(others.map((tag) => SUBJECT_WORDS[tag.subject]));
-  const fitting = variety
-    .shuffle(topic?.involves ?? [])
-    .sort((a, b) => sharedWords(b, account) - sharedWords(a, account));
+  const also = listOf((isUndone ? [] : others).map((tag) => SUBJECT_WORDS[tag.subject]));
+  const byFit = (sentences: string[]): string[] =>
+    variety.shuffle(sentences).sort((a, b) => sharedWords(b, account) - sharedWords(a, account));
   return {
-    placing: variety.pick(wordings),
+    placing: variety.pick(isUndone ? undoneWordings(SUBJECT_WORDS[top.subject]) : wordings),
     otherSubjects:
       also &&
       variety.pick([
@@ -104,6 +125,6 @@ export function linkSentences(
         `There is a link with ${also} too.`,
         `It relates to ${also} as well.`,
       ]),
-    background: [...fitting, ...variety.shuffle(aboutSubject(top.subject))],
+    background: [...byFit(topic?.involves ?? []), ...variety.shuffle(aboutSubject(top.subject))],
   };
 }

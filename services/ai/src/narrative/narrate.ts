@@ -5,6 +5,7 @@ import { quote, retell } from './account';
 import { linkSentences } from './link';
 import { noEvidenceSentences, wordlessAccount } from './noEvidence';
 import { cutShort, keepBest, splitSentences } from './sentences';
+import { recordsNothingDone } from './stance';
 import { tidy } from './tidy';
 import { varietyFor, type Variety } from './variety';
 import { countWords, listOf } from './words';
@@ -79,7 +80,13 @@ export function narrate(input: WriteUpInput, tags: Tags): { account: string; lin
     narrative = extend(extend(account, [first]), more, isShort);
   } else {
     const ages = input.inEngland ? input.children.map(({ age }) => age) : [];
-    const { placing, otherSubjects, background } = linkSentences(tags, account, ages, variety);
+    const { placing, otherSubjects, background } = linkSentences(
+      tags,
+      account,
+      ages,
+      recordsNothingDone(input),
+      variety,
+    );
     const placed = extend(account, [placing]);
     const explained = extend(placed, background, (text) => isShort(`${text} ${otherSubjects}`));
     narrative = placed === account ? account : extend(explained, [otherSubjects]);

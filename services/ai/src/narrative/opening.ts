@@ -1,15 +1,18 @@
-import { isQuestion, lowerOpening, sentenceFromFragment } from './fragments';
+import { sentenceFromFragment } from './fragments';
+import { lowerOpening, mainWords } from './phrases';
+import { isQuestion } from './stance';
 import {
+  couldMeanSomeoneElse,
   hasDoubtfulSubject,
   mentionsPerson,
   namesSomeoneElse,
   objectPronounIn,
   POINTS_TO_ONE_CHILD,
 } from './people';
-import { mentions } from './tidy';
+import { mentions } from './childNames';
 import type { Variety } from './variety';
 import { isFiniteVerb, isHumanDeed, leadingVerb } from './verbs';
-import { anyOf, bare, capitalise, listOf, wordsOf } from './words';
+import { anyOf, bare, capitalise, escapePattern, listOf, wordsOf } from './words';
 
 const WHEN = new RegExp(
   String.raw`^(?:${anyOf('today yesterday tonight afterwards then later')}|(?:this|last|all|on) ${anyOf('morning afternoon evening week weekend night day \\w+day')}|(?:after|before|at|over|during) ${anyOf('breakfast lunch tea dinner bed bedtime bathtime')})[,:]? +`,
@@ -17,7 +20,7 @@ const WHEN = new RegExp(
 );
 const PERSON = /^(?:i|we|he|she|they|it|there|our|my)(?:'\w+)?$/;
 const DONE_TOGETHER =
-  /^(?:read|watched|did|baked|cooked|sang|played|listened|looked|talked|wrote)\b.*\btogether$|\bour own\b/i;
+  /^(?:read|watched|did|baked|cooked|sang|played|listened|looked|talked|wrote)\b.*\btogether$|\bour (?:own|heads|shoes|hands)\b|^(?:(?:talked|chatted) about|discussed)\b(?!.*\b(?:with|to|at|his|her|for|non-?stop|all)\b)/i;
 const PLURAL_OF: Record<string, string> = { is: 'are', was: 'were', has: 'have', does: 'do' };
 
 export function firstClause(sentence: string): string {
@@ -49,7 +52,11 @@ function namePronoun(sentence: string, names: string, isPlural: boolean): string
   if (!found) return null;
   const before = sentence.slice(0, found.index);
   const isObject = objectPronounIn(sentence)?.index === found.index;
-  if ((!isObject && namesSomeoneElse(before)) || /["“]|\b(?:said|says)\b/.test(before)) return null;
+  if (
+    (!isObject && couldMeanSomeoneElse(found[0], before)) ||
+    /["“]|\b(?:said|says)\b/.test(before)
+  )
+    return null;
   if (isPlural && /\w{2}s\b/.test(before)) return null;
 
   const word = found[0].toLowerCase();
@@ -60,12 +67,18 @@ function namePronoun(sentence: string, names: string, isPlural: boolean): string
     const isChilds = !before || /^(?:I|we)\b/i.test(before);
     return isChilds && next && next !== 'own' ? replaceAt(sentence, found, `${names}'s`) : null;
   }
+  if (
+    /'s$/.test(word) &&
+    /^(?:been|got|done|had|made|written|drawn|learnt|started|finished)$/.test(next)
+  ) {
+    return replaceAt(sentence, found, `${names} has`);
+  }
   // "She's" may be "is" or "has", and "Ada's" is both.
   return replaceAt(sentence, found, names + (/'\w/.exec(word)?.[0] ?? ''));
 }
 
 function isFullClause(clause: string): boolean {
-  const words = wordsOf(clause).map(bare);
+  const words = mainWords(wordsOf(clause).map(bare));
   return PERSON.test(words[0] ?? '') || words.slice(1).some(isFiniteVerb);
 }
 
@@ -96,6 +109,12 @@ function weave(sentence: string, firstNames: string[], variety: Variety): string
     return null;
   }
 
+  const weather = /^(?:it )?((?:rained|snowed)(?: all \w+)?),? so (.*)$/i.exec(sentence);
+  if (weather) {
+    const [, fell = '', rest = ''] = weather;
+    const woven = weave(rest, firstNames, variety);
+    return woven && `It ${fell.toLowerCase()}, so ${lowerUnlessName(woven, firstNames)}`;
+  }
   if (leadingVerb(wordsOf(sentence))) {
     if (isNamed(clause)) return withSubject(sentence, 'We', true) ?? sentence;
     const object = objectPronounIn(clause);
@@ -107,7 +126,10 @@ function weave(sentence: string, firstNames: string[], variety: Variety): string
     if (/^,? and s?he\b/.test(sentence.slice(clause.length)))
       return namePronoun(sentence, names, isPlural);
     // "Went to the castle and Ada drew it".
-    if (isNamed(sentence) && !isPlural) return withSubject(sentence, 'We', true) ?? sentence;
+    if (isNamed(sentence) && !isPlural) {
+      const actsLater = new RegExp(`${escapePattern(names)}(?:'s)? `).test(sentence);
+      return (actsLater && withSubject(sentence, 'We', true)) || sentence;
+    }
     const isShared = !isPlural && DONE_TOGETHER.test(clause);
     return withSubject(sentence, isShared ? `${names} and I` : names, isPlural || isShared);
   }
@@ -124,7 +146,7 @@ function weave(sentence: string, firstNames: string[], variety: Variety): string
     );
   }
   const asFragment = (): string | null => sentenceFromFragment(sentence, names, isPlural, variety);
-  return sentence[clause.length] === ':'
+  return /^(?::|(?:,| [-–—]) s?he\b)/.test(sentence.slice(clause.length))
     ? (afterHeading() ?? asFragment())
     : (asFragment() ?? afterHeading());
 }
@@ -164,5 +186,5 @@ export function nameInOpening(
 ): string | null {
   const when = WHEN.exec(sentence)?.[0] ?? '';
   const woven = weave(sentence.slice(when.length), firstNames, variety);
-  return woven && when ? when + lowerUnlessName(woven, firstNames) : woven;
+  return woven && when ? when.replace(':', '') + lowerUnlessName(woven, firstNames) : woven;
 }

@@ -40,7 +40,7 @@ export function splitSentences(text: string): string[] {
 /** With a capital and a full stop. */
 export function asSentence(text: string): string {
   const trimmed = text.trim().replace(/[\s,;:–—-]+$/, '');
-  return capitalise(/[.!?…]["”')]?$/.test(trimmed) ? trimmed : `${trimmed}.`);
+  return capitalise(/[.!?…]["”')]?$|^[^\p{L}\p{N}]+$/u.test(trimmed) ? trimmed : `${trimmed}.`);
 }
 
 const STRUGGLE =
@@ -74,6 +74,8 @@ export function cutShort(text: string, mostWords: number): string {
 }
 
 const REFERS_BACK = /^(?:it|that|this|but|so|which|because)\b|^(?:\S+ ){1,5}(?:it|them)\b/i;
+/** A slip is never kept without the words that put it right. */
+const CORRECTION = /^(?:no,? wait|no,? sorry|sorry,? no|I mean|actually,? (?:no|it was))\b/i;
 const LONGEST_PASSAGE = 60;
 
 /** "He got cross about it" is kept only with the sentence that says what "it" was. */
@@ -83,13 +85,12 @@ function passagesOf(sentences: string[]): string[][] {
     const last = passages.at(-1) ?? [];
     const fits = countWords([...last, sentence].join(' ')) <= LONGEST_PASSAGE;
     const isTelling = (text: string): boolean => !CHATTER.test(text);
-    if (
+    const refersBack =
       last.length === 1 &&
       fits &&
       REFERS_BACK.test(sentence) &&
-      [...last, sentence].every(isTelling)
-    )
-      last.push(sentence);
+      [...last, sentence].every(isTelling);
+    if (refersBack || (last.length > 0 && CORRECTION.test(sentence))) last.push(sentence);
     else passages.push([sentence]);
   }
   return passages;
@@ -114,5 +115,5 @@ export function keepBest(sentences: string[], mostWords: number, keywords: strin
     kept.add(passage);
     room -= words;
   }
-  return passages.filter((passage) => kept.has(passage)).flat();
+  return kept.size > 0 ? passages.filter((passage) => kept.has(passage)).flat() : passages[0]!;
 }

@@ -114,6 +114,8 @@ export function leadingVerb(words: string[]): LeadingVerb | null {
   if (next === 'by' && !/^(?:him|her|them)sel/.test(bare(words[index + 2]))) return null;
   if (!AUXILIARIES.has(verb) && /^\p{Lu}/u.test(typed) && AUXILIARIES.has(next)) return null;
   if (AUXILIARIES.has(verb) && !continuesAboutChild(verb, words[index + 1] ?? '')) return null;
+  // "Didn't." has lost too much to be given a subject.
+  if (AUXILIARIES.has(verb) && !next) return null;
   if (verb === 'felt' && !FEELINGS.test(next)) return null;
   const isSingular = PRESENT.has(verb) || /^(?:is|was|has|does)(?:n't)?$/.test(verb);
   return { verb, index, isSingular };

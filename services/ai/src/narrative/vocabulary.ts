@@ -16,3 +16,14 @@ const ordinaryWords = lazily(() => new Set(readWordList('ordinary')));
 export function isOrdinaryWord(word: string): boolean {
   return ordinaryWords().has(word) || ordinaryWords().has(word.replace(/s$/, ''));
 }
+
+const countable = lazily(() => new Set(readWordList('countable')));
+const uncountable = lazily(() => new Set(readWordList('uncountable')));
+
+export function isCountable(word: string): boolean {
+  return countable().has(word);
+}
+
+export function isUncountable(word: string): boolean {
+  return uncountable().has(word);
+}

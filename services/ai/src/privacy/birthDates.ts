@@ -70,7 +70,7 @@ function birthDatePattern(dateOfBirth: Day): RegExp {
 const MARK = String.raw`\[birth date\]`;
 /** "(DOB 3/4/19)" and ", born 3 April 2019," say nothing else, so they go whole. */
 const ASIDES = [
-  new RegExp(String.raw`\s*\((?:${LABEL}(?: on| in)?[\s:]*)?${MARK}\)`, 'giu'),
+  new RegExp(String.raw`\s*\((?:(?:${LABEL}|b\.?)(?: on| in)?[\s:]*)?${MARK}\)`, 'giu'),
   new RegExp(String.raw`,\s*${LABEL}(?: on| in)?[\s:]*${MARK}(?:,|(?=[.!?]|$))`, 'giu'),
   new RegExp(String.raw`\s*\bd\.?o\.?b\b\.?[\s:]*${MARK}`, 'giu'),
 ];

@@ -2,11 +2,12 @@ import { NO_EVIDENCE_CONFIDENCE } from '@homeed/shared/records/moment';
 import { withoutCommands } from '../narrative/commands';
 import { LIKELY_CONFIDENCE } from '../narrative/link';
 import { narrate } from '../narrative/narrate';
+import { recordsNothingDone } from '../narrative/stance';
 import type { SortedTag, Sorter } from '../sorting/types';
 import type { WriteUpInput, WriteUpReply } from './types';
 
-/** A calendar shows what was planned, so a tag that rests on it is never among the sure ones. */
-const CALENDAR_CONFIDENCE = 0.7;
+/** A tag that rests on a calendar item or a plan is never among the sure ones. */
+const PLAN_CONFIDENCE = 0.7;
 
 type Tags = [SortedTag, ...SortedTag[]];
 
@@ -37,7 +38,7 @@ async function sortMoment(
     return { tags, activity: agrees ? input.activity : '' };
   }
   const [top] = planned;
-  const confidence = Math.min(top.confidence, CALENDAR_CONFIDENCE);
+  const confidence = Math.min(top.confidence, PLAN_CONFIDENCE);
   return { tags: [{ ...top, confidence }], activity: input.activity };
 }
 
@@ -55,7 +56,9 @@ export async function writeUpWith(sorter: Sorter, given: WriteUpInput): Promise<
     );
     return { topicId: null, ...found, subject, confidence: 1 };
   });
-  const tags = chosen.length > 0 ? (chosen as Tags) : sorted;
+  const ceiling = recordsNothingDone(input) ? PLAN_CONFIDENCE : 1;
+  const guessed = sorted.map((tag) => ({ ...tag, confidence: Math.min(tag.confidence, ceiling) }));
+  const tags = (chosen.length > 0 ? chosen : guessed) as Tags;
   return {
     ...narrate({ ...input, activity }, tags),
     subjects: tags.map(({ topicId: _, ...tag }) => tag),

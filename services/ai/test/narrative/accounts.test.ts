@@ -15,7 +15,7 @@ test.each([
   ["wouldn't do maths, so we went swimming", "Ada wouldn't do maths, so we went swimming."],
   [
     'DS7 finally tied his laces!! took ages tho 😊',
-    'Ada finally tied his laces! Took ages though.',
+    'Ada finally tied his laces! It took ages though.',
   ],
   ['my daughter wrote a poem abt rain', 'Ada wrote a poem about rain.'],
   [
