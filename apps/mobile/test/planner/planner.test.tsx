@@ -23,7 +23,7 @@ const addSwimming = () =>
 test('the week shows an activity on its day, and the month lists it', async () => {
   await addSwimming();
   await renderScreen(PlanScreen, { session });
-  expect(await screen.findAllByRole('button', { name: /09:30 Swimming/ })).toHaveLength(1);
+  expect(await screen.findByRole('button', { name: 'Swimming' })).toHaveTextContent(/09:30/);
   fireEvent.press(screen.getByRole('tab', { name: 'Month' }));
   expect(await screen.findByText(/45 min · Every \w+day/)).toBeTruthy();
 });
