@@ -1,5 +1,7 @@
 import { MAX_TAGS } from '@homeed/shared/records/moment';
 import { SUBJECTS, type Subject } from '@homeed/shared/subjects';
+import { BIRTH_DATE_MARK } from '../privacy/birthDates';
+import { SURNAME_MARK } from '../privacy/surnames';
 import { partsOf, piecesOf, splitByHappening, withoutErrands } from './clauses';
 import { applyCorrections } from './corrections';
 import { createReader, type Reading } from './evidence';
@@ -15,14 +17,18 @@ import { quote, withoutNames } from './words';
 const MAX_PIECES = 24;
 const MAX_PARTS_TRIED = 3;
 const RIVAL_ODDS = 0.02;
-const OWN_EVIDENCE = 0.85;
+const OWN_EVIDENCE = 0.7;
 /** A part of a note is read without its context, so its tag is never a sure one. */
 const FURTHER_TAG_ODDS = 0.8;
-const RELIABLE_TERM = 0.7;
+const RELIABLE_TERM = 0.5;
 /** A note that only says what did not happen is never among the sure ones. */
 const NOT_DONE_CONFIDENCE = 0.5;
 const WEAKEST_GUESS = 0.35;
 const NOTHING_TO_GO_ON = 0.1;
+
+/** The privacy gate's marks are not the parent's words, and "birth" would point to RE. */
+const withoutMarks = (text: string): string =>
+  text.replaceAll(BIRTH_DATE_MARK, '').replaceAll(SURNAME_MARK, '');
 
 interface Verdict {
   reading: Reading;
@@ -114,7 +120,7 @@ export function createSorter(model: SortingModel, embed: Embed): Sorter {
 
   return {
     async sort(request) {
-      const text = withoutErrands(withoutNames(request.text, request.firstNames));
+      const text = withoutErrands(withoutNames(withoutMarks(request.text), request.firstNames));
       const tags = await sortText(text);
       const { done } = splitByHappening(text);
       return applyCorrections(model.experts, done, tags, request).slice(0, MAX_TAGS);

@@ -46,6 +46,17 @@ test('no topic is named where a note gives only the subject', async () => {
   expect(await sort('an hour of history')).toMatchObject([{ subject: 'history', topicId: null }]);
 });
 
+test.each([
+  ['Times tables in the car. Piano when we got home', ['maths', 'music']],
+  ['Baked scones with Nan, then read two chapters of Matilda', ['design_technology', 'english']],
+])('"%s" earns a tag for each clause', async (note, expected) => {
+  expect((await subjects(note)).sort()).toEqual(expected);
+});
+
+test("the privacy gate's marks carry no evidence", async () => {
+  expect(await sort('Ada [surname] [birth date]')).toMatchObject([{ confidence: 0.1, why: [] }]);
+});
+
 test('each activity in a note earns a tag', async () => {
   const tags = await sort('long division, then violin practice, then karate');
   expect(tags.map(({ subject }) => subject).sort()).toEqual(['maths', 'music', 'pe']);
