@@ -16,14 +16,6 @@ jest.mock('@/device/BarcodeCamera', () => ({
   BarcodeCamera: (props: any) => void Object.assign(mockCamera, props),
 }));
 jest.mock('@/device/textFiles', () => ({ pickFile: jest.fn(), shareCsv: jest.fn() }));
-// A phone has no Buffer. Given Node's, the decoder takes Expo's UTF-8-only TextDecoder for a full one.
-jest.mock('@exodus/bytes/encoding-lite.js', () => {
-  const nodeBuffer = globalThis.Buffer;
-  Object.assign(globalThis, { Buffer: undefined });
-  const decoder = jest.requireActual('@exodus/bytes/encoding-lite.js');
-  Object.assign(globalThis, { Buffer: nodeBuffer });
-  return decoder;
-});
 jest.mock('@/device/photoPicker', () => ({}));
 jest.mock('@/device/preparePhoto', () => ({}));
 

@@ -1,7 +1,9 @@
 import { Command } from 'commander';
 import { allCommands } from './commands';
 
-const program = new Command('operate').description('Look after a Home Education Record server.');
+const program = new Command('home-education-record').description(
+  'Look after a Home Education Record server.',
+);
 for (const addTo of allCommands) addTo(program);
 
 try {
