@@ -1,4 +1,3 @@
-import { SURE_CONFIDENCE } from '@homeed/shared/records/moment';
 import type { Subject } from '@homeed/shared/subjects';
 import type { Experts } from './model';
 import { sum } from './numbers';
@@ -7,6 +6,8 @@ import { isContentWord, withoutNames, wordsOf, type Word } from './words';
 
 const TAUGHT_CONFIDENCE = 0.85;
 const SIDELINED_CONFIDENCE = 0.6;
+/** Below "sure", which is held back for bulk approval and so asks too much here. */
+const CLEAR_EVIDENCE = 0.7;
 /** A word in at most this many training examples may be a family's own name for something. */
 const RARE_COUNT = 3;
 const COMMON_COUNT = 400;
@@ -80,13 +81,13 @@ export function applyCorrections(
   const sharedStems = new Set(lesson.shared.map(({ stem }) => stem));
   const standing = tags.filter(
     ({ subject, confidence, topicId, why = [] }) =>
-      (confidence >= SURE_CONFIDENCE || topicId) &&
+      (confidence >= CLEAR_EVIDENCE || topicId) &&
       !lesson.subjects.includes(subject) &&
       why.length > 0 &&
       !why.flatMap(wordsOf).some(({ stem }) => sharedStems.has(stem)),
   );
   const why = lesson.shared.slice(0, 3).map(({ written }) => written.slice(0, 80));
-  const isOutweighed = !lesson.byName && standing.some((tag) => tag.confidence >= SURE_CONFIDENCE);
+  const isOutweighed = !lesson.byName && standing.some((tag) => tag.confidence >= CLEAR_EVIDENCE);
   const confidence = isOutweighed ? SIDELINED_CONFIDENCE : TAUGHT_CONFIDENCE;
   const taught = lesson.subjects.map(
     (subject): SortedTag =>
