@@ -133,6 +133,8 @@ describeInBrowser('accounts', (app) => {
     await phone.setApiReachable(true);
     await phone.page.reload();
     await phone.see('Please sign in again');
+    await phone.page.reload();
+    await phone.see('Please sign in again');
     await phone.signIn(family);
     await waitFor(async () => (await childrenOf(family))[0]?.name === 'Augusta');
   });

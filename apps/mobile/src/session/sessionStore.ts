@@ -19,6 +19,8 @@ import {
 const CREDENTIALS = 'session';
 // Kept beside the token, as it decides where the token and password are sent.
 const SERVER_URL = 'server-url';
+// Outlives a restart, since unsent changes may be waiting for that parent to sign in again.
+const EXPIRED_EMAIL = 'expired-email';
 
 export interface SessionState {
   status: 'starting' | 'signedOut' | 'signedIn' | 'otherTab' | 'failed';
@@ -51,7 +53,8 @@ function endSession(erase: boolean, reason?: EndReason): Promise<void> {
   const forgotten = erase
     ? closed.then(() => deleteSecret(CREDENTIALS))
     : deleteSecret(CREDENTIALS);
-  const done = Promise.all([closed, forgotten]).then(() => undefined);
+  const noted = ended?.reason === 'expired' && writeSecret(EXPIRED_EMAIL, ended.email);
+  const done = Promise.all([closed, forgotten, noted]).then(() => undefined);
   closing = done.catch(() => undefined);
   return done;
 }
@@ -83,8 +86,9 @@ export async function startSession(): Promise<void> {
     const chosenUrl = canChooseServer ? await readSecret(SERVER_URL) : null;
     if (chosenUrl) setState({ serverUrl: chosenUrl });
     const stored = await readSecret(CREDENTIALS);
-    if (stored) await open(JSON.parse(stored) as Credentials);
-    else setState({ status: 'signedOut' });
+    if (stored) return await open(JSON.parse(stored) as Credentials);
+    const email = await readSecret(EXPIRED_EMAIL);
+    setState({ status: 'signedOut', ...(email && { ended: { reason: 'expired', email } }) });
   } catch (error) {
     if (error instanceof NoLocalRecordError) setState({ status: 'signedOut' });
     else setState({ status: error instanceof DatabaseInUseError ? 'otherTab' : 'failed' });
@@ -100,6 +104,7 @@ export async function signIn(signedIn: SignedIn): Promise<void> {
     familyId: signedIn.family.id,
   };
   await writeSecret(CREDENTIALS, JSON.stringify(credentials));
+  await deleteSecret(EXPIRED_EMAIL);
   try {
     await open(credentials, signedIn);
   } catch (error) {
